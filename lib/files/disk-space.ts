@@ -1,0 +1,34 @@
+import type { FileSystem } from "@/lib/device/files";
+import { CancelledError, UserError } from "@/lib/errors";
+import { formatFileSize } from "@/lib/text/quantities";
+import { BYTES_PER_MEGABYTE } from "@/shared/limits";
+
+/** Larger than the largest report, so a failed write with less than this free is a full disk. */
+const LOW_SPACE_BYTES = 64 * BYTES_PER_MEGABYTE;
+
+export class DiskFullError extends UserError {}
+
+/** The platforms have no disk-full error code, so a failure is classified by the free space. */
+export async function detectFullDisk<Result>(
+  files: FileSystem,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await operation();
+  } catch (error) {
+    if (error instanceof UserError || error instanceof CancelledError) throw error;
+    if ((await files.getFreeBytes()) >= LOW_SPACE_BYTES) throw error;
+    throw new DiskFullError("Your device's storage is full. Free some space and try again.", {
+      cause: error,
+    });
+  }
+}
+
+export async function requireFreeSpace(files: FileSystem, requiredBytes: number): Promise<void> {
+  const freeBytes = await files.getFreeBytes();
+  if (freeBytes >= requiredBytes) return;
+  throw new DiskFullError(
+    `There is not enough free space: this needs ${formatFileSize(requiredBytes)}, and ` +
+      `${formatFileSize(freeBytes)} is free. Free some space and try again.`,
+  );
+}

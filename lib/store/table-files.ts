@@ -1,0 +1,42 @@
+import type { FilePath, FileSystem } from "@/lib/device/files";
+import { encodeJson, readJson } from "@/lib/files/json";
+import { joinPath } from "@/lib/files/paths";
+import { TABLE_NAMES, tablesSchema, type TableName, type Tables } from "@/shared/tables";
+import { assertReferentialIntegrity } from "./references";
+
+// Keyed by array identity, so that an unchanged table is serialised only once.
+const encodedTables = new WeakMap<object, Uint8Array>();
+
+export function encodeTable(rows: Tables[TableName]): Uint8Array {
+  const bytes = encodedTables.get(rows) ?? encodeJson(rows);
+  encodedTables.set(rows, bytes);
+  return bytes;
+}
+
+export function getTableFileName(name: TableName): string {
+  return `${name}.json`;
+}
+
+export async function writeTableFiles(
+  files: FileSystem,
+  directory: FilePath,
+  tables: Tables,
+): Promise<void> {
+  await files.createDirectory(directory);
+  for (const name of TABLE_NAMES) {
+    await files.writeBytes(joinPath(directory, getTableFileName(name)), encodeTable(tables[name]));
+  }
+}
+
+/** Rejects unless every table in `directory` exists, matches its schema and has valid references. */
+export async function readTableFiles(files: FileSystem, directory: FilePath): Promise<Tables> {
+  const entries = await Promise.all(
+    TABLE_NAMES.map(async (name) => [
+      name,
+      await readJson(files, joinPath(directory, getTableFileName(name))),
+    ]),
+  );
+  const tables = tablesSchema.parse(Object.fromEntries(entries));
+  assertReferentialIntegrity(tables);
+  return tables;
+}

@@ -1,0 +1,20 @@
+const { fontFamilies, fontSizes, palettes, radii } = require("./constants/theme");
+
+// `ThemeScope` assigns each variable from the light or the dark palette.
+const colors = Object.fromEntries(
+  Object.keys(palettes.light).map((name) => [name, `var(--${name})`]),
+);
+
+module.exports = {
+  content: { relative: true, files: ["./Root.tsx", "./{app,components}/**/*.{ts,tsx}"] },
+  presets: [require("nativewind/preset")],
+  darkMode: "class",
+  theme: {
+    colors: { ...colors, transparent: "transparent" },
+    borderRadius: radii,
+    fontSize: fontSizes,
+    extend: { fontFamily: fontFamilies },
+  },
+  // Phones select a weight by font family, so `font-bold` names a family here.
+  corePlugins: { fontWeight: false },
+};
