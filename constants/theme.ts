@@ -1,3 +1,5 @@
+import type { ClaimStatus } from "@/shared/claim";
+
 const light = {
   page: "#ECEAE4",
   card: "#F5F4F0",
@@ -58,6 +60,14 @@ const dark: Palette = {
 };
 
 export const palettes = { light, dark };
+
+export const statusTones: Record<ClaimStatus, Tone> = {
+  open: "red",
+  in_progress: "amber",
+  reported: "blue",
+  settled: "green",
+  closed: "grey",
+};
 
 export const fontFamilies = {
   regular: "Outfit_400Regular",

@@ -1,5 +1,5 @@
 import type { FileSystem } from "@/lib/device/files";
-import { CancelledError, UserError } from "@/lib/errors";
+import { isClassifiedError, UserError } from "@/lib/errors";
 import { formatFileSize } from "@/lib/text/quantities";
 import { BYTES_PER_MEGABYTE } from "@/shared/limits";
 
@@ -16,7 +16,7 @@ export async function detectFullDisk<Result>(
   try {
     return await operation();
   } catch (error) {
-    if (error instanceof UserError || error instanceof CancelledError) throw error;
+    if (isClassifiedError(error)) throw error;
     if ((await files.getFreeBytes()) >= LOW_SPACE_BYTES) throw error;
     throw new DiskFullError("Your device's storage is full. Free some space and try again.", {
       cause: error,

@@ -1,0 +1,14 @@
+import type { Size } from "@/lib/device/images";
+
+export function scaleSize(size: Size, scale: number): Size {
+  return { width: size.width * scale, height: size.height * scale };
+}
+
+/** Returns the largest size with the aspect ratio of `size` that fits into `bounds`. */
+export function fitSize(size: Size, bounds: Size): Size {
+  return scaleSize(size, Math.min(bounds.width / size.width, bounds.height / size.height));
+}
+
+export function getLongSide(size: Size): number {
+  return Math.max(size.width, size.height);
+}
