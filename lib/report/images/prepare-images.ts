@@ -1,0 +1,76 @@
+import { explainFailure, throwIfCancelled } from "@/lib/errors";
+import { getItemProgress, type TaskOptions } from "@/lib/progress";
+import type { Figure } from "../layout/figures";
+import type { ReportPlan } from "../layout/plan";
+import type { PrintImage, PrintImageCache } from "./print-image-cache";
+import {
+  chooseCompressionLevel,
+  estimateImageBytes,
+  estimateOverheadBytes,
+  getTargetLongSide,
+  MAX_COMPRESSION,
+  TARGET_REPORT_BYTES,
+  type CompressionLevel,
+} from "./size-model";
+
+export interface PreparedImages {
+  /** Keyed by figure label. */
+  images: Map<string, PrintImage>;
+  estimatedReportBytes: number;
+}
+
+function encodeFigure(
+  cache: PrintImageCache,
+  plan: ReportPlan,
+  figure: Figure,
+  level: CompressionLevel,
+): Promise<PrintImage> {
+  const { attachment, label } = figure;
+  const name = attachment.caption || attachment.originalName;
+  const maxLongSide = getTargetLongSide(plan, figure, level);
+  return explainFailure(
+    `${label} (${name}) is missing or cannot be read. Untick it or add it again.`,
+    () => cache.getImage(attachment, { maxLongSide, quality: level.quality }),
+  );
+}
+
+/**
+ * Encodes each figure at the least compression that leaves room for the rest. The choices are
+ * deterministic, so a second run with the same `plan` is served entirely from `cache`.
+ */
+export async function prepareImages(
+  cache: PrintImageCache,
+  plan: ReportPlan,
+  { signal, onProgress }: TaskOptions = {},
+): Promise<PreparedImages> {
+  const { figures } = plan;
+  const overheadBytes = estimateOverheadBytes(plan);
+  const budgetBytes = TARGET_REPORT_BYTES - overheadBytes;
+  const images = new Map<string, PrintImage>();
+  let actualBytes = 0;
+  let estimatedBytes = 0;
+
+  async function encodeAndCount(figure: Figure, level: CompressionLevel): Promise<void> {
+    throwIfCancelled(signal);
+    const image = await encodeFigure(cache, plan, figure, level);
+    actualBytes += image.sizeBytes - (images.get(figure.label)?.sizeBytes ?? 0);
+    images.set(figure.label, image);
+  }
+
+  for (const [index, figure] of figures.entries()) {
+    onProgress?.(getItemProgress("Preparing picture", index, figures.length));
+    // JPEG encoders differ between platforms, so the model is corrected by its error so far.
+    const modelError = index === 0 ? 1 : actualBytes / estimatedBytes;
+    const remainingBytes = (budgetBytes - actualBytes) / modelError;
+    const level = chooseCompressionLevel(plan, figures.slice(index), remainingBytes);
+    await encodeAndCount(figure, level);
+    estimatedBytes += estimateImageBytes(plan, [figure], level);
+  }
+
+  // If the last figures were larger than estimated, earlier ones give back their surplus.
+  for (const figure of figures) {
+    if (actualBytes <= budgetBytes) break;
+    await encodeAndCount(figure, MAX_COMPRESSION);
+  }
+  return { images, estimatedReportBytes: overheadBytes + actualBytes };
+}
