@@ -18,6 +18,8 @@ const TRANSFORMED_PACKAGES = [
 const transformIgnorePatterns = [
   `node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
   "node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/",
+  // Transforming this resolver makes Babel transform its own plugins, which fails on a cold cache.
+  "node_modules/jest-expo/src/snapshot/",
 ];
 
 function createPhoneProject(platform) {
