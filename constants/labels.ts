@@ -7,6 +7,8 @@ export const APP_NAME = "Claimfolio";
 export const DISCLAIMER_TEXT =
   "Claimfolio is for documentation only. It does not replace insurance, expert or legal advice.";
 
+export const DECLARATION_TEXT = "I declare that this report is true to the best of my knowledge.";
+
 export const damageTypeLabels: Record<DamageType, string> = {
   water: "Water",
   mains_water: "Mains water",

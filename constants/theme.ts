@@ -87,6 +87,19 @@ export const fontSizes = {
   display: ["32px", "38px"],
 };
 
+export const sketchColors = {
+  Red: "#DC2626",
+  Yellow: "#FACC15",
+  Green: "#16A34A",
+  Blue: "#2563EB",
+  Black: light.black,
+  White: light.white,
+};
+export const eraserTrailColor = "rgba(129, 128, 122, 0.4)";
+
+export const cardShadow = "0px 2px 6px rgba(0, 0, 0, 0.08)";
+export const toastShadow = "0px 4px 16px rgba(0, 0, 0, 0.25)";
+
 export const radii = {
   badge: "8px",
   tab: "10px",

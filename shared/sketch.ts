@@ -1,13 +1,15 @@
 import { z } from "zod";
 import { fileUriSchema, idSchema, shortTextSchema } from "./fields";
 
+export const labelTextSchema = shortTextSchema.min(1, "Enter the text for the label.");
+
 const pointSchema = z.tuple([z.number(), z.number()]);
 const styleShape = { color: z.string().regex(/^#[0-9A-F]{6}$/), width: z.number().positive() };
 
 const strokeSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("pen"), points: z.array(pointSchema).min(1), ...styleShape }),
   z.object({ type: z.literal("arrow"), start: pointSchema, end: pointSchema, ...styleShape }),
-  z.object({ type: z.literal("label"), center: pointSchema, text: shortTextSchema, ...styleShape }),
+  z.object({ type: z.literal("label"), center: pointSchema, text: labelTextSchema, ...styleShape }),
 ]);
 
 /** The content of `strokesJson`. Coordinates are canvas units, independent of any screen. */

@@ -24,6 +24,10 @@ export async function detectFullDisk<Result>(
   }
 }
 
+export function sumSizeBytes(items: { sizeBytes: number }[]): number {
+  return items.reduce((sum, item) => sum + item.sizeBytes, 0);
+}
+
 export async function requireFreeSpace(files: FileSystem, requiredBytes: number): Promise<void> {
   const freeBytes = await files.getFreeBytes();
   if (freeBytes >= requiredBytes) return;

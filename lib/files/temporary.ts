@@ -17,7 +17,7 @@ export async function createTemporaryDirectory({
   crypto,
 }: Services<"files" | "crypto">): Promise<FilePath> {
   const directory = joinPath(TEMPORARY_DIRECTORY, crypto.createUuid());
-  await files.createDirectory(directory);
+  await detectFullDisk(files, () => files.createDirectory(directory));
   return directory;
 }
 
@@ -27,7 +27,7 @@ export async function withTemporaryDirectory<Result>(
   operation: (directory: FilePath) => Promise<Result>,
 ): Promise<Result> {
   const { files } = services;
-  const directory = await detectFullDisk(files, () => createTemporaryDirectory(services));
+  const directory = await createTemporaryDirectory(services);
   try {
     return await detectFullDisk(files, () => operation(directory));
   } finally {

@@ -28,6 +28,10 @@ export function getMediaType(attachment: Attachment): MediaType {
   return attachment.kind === "sketch" ? "sketches" : "documents";
 }
 
+export function formatAttachmentLabel(mediaType: MediaType, ordinal: number): string {
+  return `${labelPrefixes[mediaType]} ${ordinal}`;
+}
+
 /** Returns the attachments of `mediaType`, numbered in report order: images, then PDFs. */
 export function labelAttachments(
   attachments: Attachment[],
@@ -38,7 +42,7 @@ export function labelAttachments(
   const pdfs = matching.filter((attachment) => !isImageAttachment(attachment));
   return [...images, ...pdfs].map((attachment, index) => ({
     attachment,
-    label: `${labelPrefixes[mediaType]} ${index + 1}`,
+    label: formatAttachmentLabel(mediaType, index + 1),
   }));
 }
 

@@ -1,5 +1,6 @@
 import type { FilePath } from "@/lib/device/files";
 import { getClaimFile } from "@/lib/claims/claim-file";
+import { SIGNATURE_LONG_SIDE } from "@/lib/drawing/signature";
 import { explainFailure, parseUserInput, throwIfCancelled } from "@/lib/errors";
 import { detectFullDisk } from "@/lib/files/disk-space";
 import { withTemporaryDirectory } from "@/lib/files/temporary";
@@ -20,9 +21,6 @@ import { buildPdf } from "./pdf/build-pdf";
 import { serializePdf } from "./pdf/serialize";
 import { addReport } from "./report-commands";
 import type { ReportDocument } from "./template/report-document";
-
-/** 360 dpi at the signature's largest print width. */
-export const SIGNATURE_LONG_SIDE = 1200;
 
 export type ReportServices = Services<
   "repository" | "files" | "images" | "printer" | "crypto" | "secrets"
@@ -92,6 +90,7 @@ export function generateReport(
   options: TaskOptions = {},
 ): Promise<Report> {
   const { repository, files, crypto } = services;
+  options.onProgress?.({ label: "Starting", fraction: 0 });
   return withTemporaryDirectory(services, async (directory) => {
     const claimFile = getClaimFile(repository.getTables(), request.claimId);
     const plan = planReport(claimFile, request.selection, request.paper);

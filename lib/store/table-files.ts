@@ -7,10 +7,14 @@ import { assertReferentialIntegrity } from "./references";
 // Keyed by array identity, so that an unchanged table is serialised only once.
 const encodedTables = new WeakMap<object, Uint8Array>();
 
-export function encodeTable(rows: Tables[TableName]): Uint8Array {
+function encodeTable(rows: Tables[TableName]): Uint8Array {
   const bytes = encodedTables.get(rows) ?? encodeJson(rows);
   encodedTables.set(rows, bytes);
   return bytes;
+}
+
+export function measureTableBytes(tables: Tables): number {
+  return TABLE_NAMES.reduce((sum, name) => sum + encodeTable(tables[name]).length, 0);
 }
 
 export function getTableFileName(name: TableName): string {

@@ -1,3 +1,4 @@
+import { DECLARATION_TEXT } from "@/constants/labels";
 import { fitSize } from "@/lib/media/image-size";
 import { collapseWhitespace } from "@/lib/text/normalization";
 import { formatDateTime, formatUtcOffset } from "@/lib/time/timestamps";
@@ -6,7 +7,6 @@ import { html, type Html } from "./html";
 import type { ImageResolver, ReportDocument, Section } from "./report-document";
 
 const SIGNATURE_BOUNDS = { width: 240, height: 72 };
-const DECLARATION = "I declare that this report is true to the best of my knowledge.";
 
 function renderSealNotice(fingerprint: string): Html {
   return html`<div class="seal small">
@@ -22,7 +22,7 @@ export function renderSignatureSection(
   const title = "Signature";
   const block = html`<div class="unbreakable">
     ${renderHeading(title, resolveImage)}
-    <div class="paragraphs">${DECLARATION}</div>
+    <div class="paragraphs">${DECLARATION_TEXT}</div>
     <div class="signature-line">
       ${renderImage(signature.dataUri, fitSize(signature.size, SIGNATURE_BOUNDS))}
     </div>
