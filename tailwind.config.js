@@ -1,12 +1,12 @@
 const { fontFamilies, fontSizes, palettes, radii } = require("./constants/theme");
 
-// `ThemeScope` assigns each variable from the light or the dark palette.
+// `AppShell` assigns each variable from the light or the dark palette.
 const colors = Object.fromEntries(
   Object.keys(palettes.light).map((name) => [name, `var(--${name})`]),
 );
 
 module.exports = {
-  content: { relative: true, files: ["./Root.tsx", "./{app,components}/**/*.{ts,tsx}"] },
+  content: { relative: true, files: ["./{app,components,device}/**/*.{ts,tsx}"] },
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {

@@ -1,0 +1,58 @@
+import { useMutation, type MutateOptions, type UseMutationOptions } from "@tanstack/react-query";
+import { useEffect, useRef, useState } from "react";
+import { useDevice } from "@/context/DeviceContext";
+import type { Progress, TaskOptions } from "@/lib/progress";
+
+/** A mutation that ignores `mutate` while it runs, so that a double tap acts once. */
+export function useExclusiveMutation<Result, Variables = void>(
+  options: UseMutationOptions<Result, Error, Variables>,
+) {
+  // `isPending` changes only with the next render, which a second tap can precede.
+  const isRunning = useRef(false);
+  const mutation = useMutation({
+    ...options,
+    async onSettled(...parameters) {
+      await options.onSettled?.(...parameters);
+      isRunning.current = false;
+    },
+  });
+
+  function mutate(variables: Variables, callbacks?: MutateOptions<Result, Error, Variables>) {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    mutation.mutate(variables, callbacks);
+  }
+
+  return { ...mutation, mutate };
+}
+
+/** A long mutation: it reports progress, keeps the screen on, and is aborted on unmount. */
+export function useTask<Result, Variables = void>(
+  runTask: (variables: Variables, options: TaskOptions) => Promise<Result>,
+  options?: Omit<UseMutationOptions<Result, Error, Variables>, "mutationFn">,
+) {
+  const { system } = useDevice();
+  const [progress, setProgress] = useState<Progress | null>(null);
+  const controller = useRef<AbortController>(null);
+
+  const mutation = useExclusiveMutation({
+    ...options,
+    async mutationFn(variables: Variables) {
+      controller.current = new AbortController();
+      const releaseWakeLock = system.acquireWakeLock();
+      try {
+        return await runTask(variables, {
+          signal: controller.current.signal,
+          onProgress: setProgress,
+        });
+      } finally {
+        releaseWakeLock();
+        setProgress(null);
+      }
+    },
+  });
+
+  useEffect(() => () => controller.current?.abort(), []);
+
+  return { ...mutation, progress, cancel: () => controller.current?.abort() };
+}
