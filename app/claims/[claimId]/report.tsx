@@ -1,0 +1,4 @@
+import { createClaimRoute } from "@/components/claims/claim-route";
+import { ReportPreviewScreen } from "@/components/report/ReportPreviewScreen";
+
+export default createClaimRoute(ReportPreviewScreen);

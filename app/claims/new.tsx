@@ -1,0 +1,5 @@
+import { ClaimEditorScreen } from "@/components/claims/ClaimEditorScreen";
+
+export default function NewClaimRoute() {
+  return <ClaimEditorScreen />;
+}

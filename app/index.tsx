@@ -1,0 +1,1 @@
+export { ClaimListScreen as default } from "@/components/claims/ClaimListScreen";
