@@ -25,9 +25,7 @@ import {
   TABLES_DIRECTORY_NAME,
 } from "./manifest";
 
-type BackupServices = Services<
-  "repository" | "files" | "crypto" | "flags" | "archiver" | "sharing"
->;
+type BackupServices = Services<"repository" | "files" | "crypto" | "flags" | "archiver">;
 export type BackupDestination = "shareSheet" | "directory";
 
 /** A fixed name, so that each backup replaces the previous one's archive. */
@@ -143,7 +141,7 @@ export async function createBackupArchive(
 
 /** "shared" does not mean saved: the share sheet does not report what the user did. */
 export async function exportBackup(
-  services: BackupServices,
+  services: BackupServices & Services<"sharing">,
   destination: BackupDestination,
   options?: TaskOptions,
 ): Promise<"shared" | "saved" | "cancelled"> {

@@ -2,14 +2,14 @@ import { explainFailure, throwIfCancelled } from "@/lib/errors";
 import { getItemProgress, type TaskOptions } from "@/lib/progress";
 import type { Figure } from "../layout/figures";
 import type { ReportPlan } from "../layout/plan";
-import type { PrintImage, PrintImageCache } from "./print-image-cache";
+import { CONCURRENT_IMAGE_COUNT, type PrintImage, type PrintImageCache } from "./print-image-cache";
 import {
   chooseCompressionLevel,
   estimateImageBytes,
   estimateOverheadBytes,
   getTargetLongSide,
-  MAX_COMPRESSION,
-  TARGET_REPORT_BYTES,
+  getMaxCompression,
+  REPORT_BUDGET_BYTES,
   type CompressionLevel,
 } from "./size-model";
 
@@ -45,7 +45,7 @@ export async function prepareImages(
 ): Promise<PreparedImages> {
   const { figures } = plan;
   const overheadBytes = estimateOverheadBytes(plan);
-  const budgetBytes = TARGET_REPORT_BYTES - overheadBytes;
+  const budgetBytes = REPORT_BUDGET_BYTES - overheadBytes;
   const images = new Map<string, PrintImage>();
   let actualBytes = 0;
   let estimatedBytes = 0;
@@ -57,20 +57,21 @@ export async function prepareImages(
     images.set(figure.label, image);
   }
 
-  for (const [index, figure] of figures.entries()) {
+  for (let index = 0; index < figures.length; index += CONCURRENT_IMAGE_COUNT) {
+    const batch = figures.slice(index, index + CONCURRENT_IMAGE_COUNT);
     onProgress?.(getItemProgress("Preparing picture", index, figures.length));
     // JPEG encoders differ between platforms, so the model is corrected by its error so far.
     const modelError = index === 0 ? 1 : actualBytes / estimatedBytes;
     const remainingBytes = (budgetBytes - actualBytes) / modelError;
     const level = chooseCompressionLevel(plan, figures.slice(index), remainingBytes);
-    await encodeAndCount(figure, level);
-    estimatedBytes += estimateImageBytes(plan, [figure], level);
+    await Promise.all(batch.map((figure) => encodeAndCount(figure, level)));
+    estimatedBytes += estimateImageBytes(plan, batch, level);
   }
 
   // If the last figures were larger than estimated, earlier ones give back their surplus.
   for (const figure of figures) {
     if (actualBytes <= budgetBytes) break;
-    await encodeAndCount(figure, MAX_COMPRESSION);
+    await encodeAndCount(figure, getMaxCompression(plan));
   }
   return { images, estimatedReportBytes: overheadBytes + actualBytes };
 }

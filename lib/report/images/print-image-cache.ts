@@ -10,6 +10,9 @@ import type { ImageAttachment, ImageMimeType } from "@/shared/attachment";
 
 type CacheServices = Services<"files" | "images" | "crypto">;
 
+/** A stored image decodes to at most 26 MB, so unlike camera originals, two fit into memory. */
+export const CONCURRENT_IMAGE_COUNT = 2;
+
 export interface PrintImage {
   path: FilePath;
   mimeType: ImageMimeType;
@@ -25,30 +28,36 @@ interface Encoding {
 export class PrintImageCache {
   private readonly services: CacheServices;
   private readonly directory: FilePath;
-  private readonly images = new Map<string, PrintImage>();
-  // Background preparation and generation overlap; decoding serially bounds their memory use.
-  private readonly enqueue = pLimit(1);
+  private readonly images = new Map<string, Promise<PrintImage>>();
+  private readonly limitConcurrency = pLimit(CONCURRENT_IMAGE_COUNT);
 
   constructor(services: CacheServices) {
     this.services = services;
     this.directory = joinPath(TEMPORARY_DIRECTORY, services.crypto.createUuid());
   }
 
+  /** Background preparation and generation overlap, so a request may join one in progress. */
   getImage(attachment: ImageAttachment, encoding: Encoding): Promise<PrintImage> {
-    const { files } = this.services;
     const key = [attachment.fileUri, encoding.maxLongSide, encoding.quality].join();
-    return this.enqueue(async () => {
-      const cached = this.images.get(key);
-      // The OS may purge the cache directory at any time.
-      if (cached && (await files.getFileSize(cached.path)) === cached.sizeBytes) return cached;
-      const image = await detectFullDisk(files, () => this.createImage(attachment, encoding));
-      this.images.set(key, image);
-      return image;
-    });
+    const createImage = () =>
+      detectFullDisk(this.services.files, () => this.createImage(attachment, encoding));
+    const image = this.findIntactImage(key).then(
+      (found) => found ?? this.limitConcurrency(createImage),
+    );
+    this.images.set(key, image);
+    return image;
   }
 
-  deleteImages(): Promise<void> {
-    return this.enqueue(() => deleteIgnoringErrors(this.services.files, this.directory));
+  async deleteImages(): Promise<void> {
+    await Promise.allSettled([...this.images.values()]);
+    await deleteIgnoringErrors(this.services.files, this.directory);
+  }
+
+  /** An earlier attempt may have failed, and the OS may purge the cache directory at any time. */
+  private async findIntactImage(key: string): Promise<PrintImage | null> {
+    const image = await this.images.get(key)?.catch(() => null);
+    if (!image) return null;
+    return (await this.services.files.getFileSize(image.path)) === image.sizeBytes ? image : null;
   }
 
   private async createImage(attachment: ImageAttachment, encoding: Encoding): Promise<PrintImage> {

@@ -14,7 +14,7 @@ import {
 import { layOutFigureGrid, type Figure, type FigureGrid } from "./figures";
 import { getContentSize, type Paper } from "./paper";
 
-export const MAX_COVER_PHOTO_HEIGHT = 340;
+export const MAX_COVER_PHOTO_HEIGHT = 384;
 
 /** What a report contains and how large each image prints. Known before the user signs. */
 export interface ReportPlan {

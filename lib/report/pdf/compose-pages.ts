@@ -1,5 +1,6 @@
 import {
   clip,
+  drawObject,
   endPath,
   popGraphicsState,
   pushGraphicsState,
@@ -9,6 +10,7 @@ import {
   type PDFEmbeddedPage,
   type PDFOperator,
   type PDFPage,
+  type PDFRef,
 } from "@cantoo/pdf-lib";
 import type { Size } from "@/lib/device/images";
 import { HORIZONTAL_MARGIN, paperSizes, VERTICAL_MARGIN, type Paper } from "../layout/paper";
@@ -18,15 +20,18 @@ const STRIP_HEIGHT = 16;
 const HEADER_TOP_OFFSET = 26;
 const FOOTER_BOTTOM_OFFSET = 22;
 
+/** Uncompressed: pdf-lib's drawing methods would run a deflater for these few bytes on each page. */
+function registerStream(page: PDFPage, operators: PDFOperator[]): PDFRef {
+  const { context } = page.doc;
+  return context.register(context.stream(`${operators.join("\n")}\n`));
+}
+
 /** Grows `page` to `paperSize`, with its content inside the margins. */
 function addMargins(page: PDFPage, paperSize: Size): void {
-  const { context } = page.doc;
   const { x, y, width, height } = page.getMediaBox();
-  const registerStream = (operators: PDFOperator[]) =>
-    context.register(context.stream(`${operators.join("\n")}\n`));
   page.node.normalize();
   page.node.wrapContentStreams(
-    registerStream([
+    registerStream(page, [
       pushGraphicsState(),
       translate(HORIZONTAL_MARGIN - x, paperSize.height - VERTICAL_MARGIN - height - y),
       // An engine may paint parts of the adjacent pages outside the original page box.
@@ -34,7 +39,7 @@ function addMargins(page: PDFPage, paperSize: Size): void {
       clip(),
       endPath(),
     ]),
-    registerStream([popGraphicsState()]),
+    registerStream(page, [popGraphicsState()]),
   );
   page.setSize(paperSize.width, paperSize.height);
 }
@@ -44,9 +49,14 @@ function getStripBox(page: PDFPage) {
   return { left: 0, right: width, top: height, bottom: height - STRIP_HEIGHT };
 }
 
-function drawOverlay(page: PDFPage, overlay: PDFEmbeddedPage | undefined, top: number): void {
-  if (!overlay) throw new Error("overlaysPdf has fewer pages than renderOverlaysHtml defines");
-  page.drawPage(overlay, { x: HORIZONTAL_MARGIN, y: top - overlay.height });
+function drawOverlay(page: PDFPage, overlay: PDFEmbeddedPage, top: number): void {
+  const operators = [
+    pushGraphicsState(),
+    translate(HORIZONTAL_MARGIN, top - overlay.height),
+    drawObject(page.node.newXObject("Overlay", overlay.ref)),
+    popGraphicsState(),
+  ];
+  page.node.addContentStream(registerStream(page, operators));
 }
 
 /** Adds margins to `pdf`, then the cover, header and footers printed from `renderOverlaysHtml`. */
@@ -56,22 +66,24 @@ export async function composePages(
   paper: Paper,
 ): Promise<void> {
   const paperSize = paperSizes[paper];
+  const bodyPages = pdf.getPages();
   const overlayPages = overlaysPdf.getPages();
   const boxes = overlayPages.map((page, index) => (index === 0 ? undefined : getStripBox(page)));
   const [cover, header, ...footers] = await pdf.embedPages(overlayPages, boxes);
+  if (!cover || !header || footers.length !== bodyPages.length + 1) {
+    throw new Error(
+      `overlaysPdf has ${overlayPages.length} pages for ${bodyPages.length} body pages`,
+    );
+  }
 
-  for (const page of pdf.getPages()) {
+  for (const page of bodyPages) {
     addMargins(page, paperSize);
     drawOverlay(page, header, paperSize.height - HEADER_TOP_OFFSET);
   }
   const coverPage = pdf.insertPage(0, [paperSize.width, paperSize.height]);
   drawOverlay(coverPage, cover, paperSize.height - VERTICAL_MARGIN);
-
-  if (footers.length !== pdf.getPageCount()) {
-    throw new Error(`expected ${pdf.getPageCount()} footer pages, got ${footers.length}`);
-  }
-  for (const [index, page] of pdf.getPages().entries()) {
-    drawOverlay(page, footers[index], FOOTER_BOTTOM_OFFSET + STRIP_HEIGHT);
+  for (const [index, footer] of footers.entries()) {
+    drawOverlay(pdf.getPage(index), footer, FOOTER_BOTTOM_OFFSET + STRIP_HEIGHT);
   }
   await pdf.flush();
 }

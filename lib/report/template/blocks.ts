@@ -42,11 +42,11 @@ export function renderHeading(title: string, resolveImage: ImageResolver): Html 
 /** Renders a two-column table. `heading` joins the first row, so it never ends a page. */
 export function renderRows(heading: Html | null, rows: Row[]): Html[] {
   return rows.flatMap(({ label, body, isBreakable }, index) => {
-    const start = html`${index === 0 ? heading : null}
-      <div class="row-start"><div class="row-label">${label}</div></div>`;
+    const start = html`<div class="keep-with-next">
+      ${index === 0 ? heading : null}
+      <div class="row-start"><div class="row-label">${label}</div></div>
+    </div>`;
     const rest = html`<div class="row-body">${body}</div>`;
-    return isBreakable
-      ? [html`<div class="keep-with-next">${start}</div>`, rest]
-      : [html`<div class="unbreakable">${start}${rest}</div>`];
+    return isBreakable ? [start, rest] : [html`<div class="unbreakable">${start}${rest}</div>`];
   });
 }

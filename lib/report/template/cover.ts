@@ -22,8 +22,8 @@ const MAX_FACT_LINE_COUNT = 4;
 // The heights below mirror the cover's rules in the stylesheet, rounded up.
 const FACT_LABEL_HEIGHT = 23;
 const CONTENTS_ENTRY_HEIGHT = 18;
-/** The heading, a claim number of two lines, the padding and the page tolerance. */
-const FIXED_HEIGHT = 140;
+/** The heading, the padding and the page tolerance. */
+const FIXED_HEIGHT = 110;
 
 /** The summary has two columns of facts and one for the contents. */
 function getColumnWidth({ contentSize }: ReportPlan): number {
@@ -80,9 +80,16 @@ function renderPhoto(
   const { coverFigure, content, contentSize } = plan;
   if (!coverFigure) return null;
   const titleHeight = estimateTextHeight(content.claim.title, contentSize.width, textStyles.title);
-  const freeHeight = contentSize.height - FIXED_HEIGHT - titleHeight - summaryHeight;
+  const numberLineHeight = estimateTextHeight(
+    content.claim.claimNumber,
+    contentSize.width / 2,
+    textStyles.body,
+  );
+  const freeHeight =
+    contentSize.height - FIXED_HEIGHT - numberLineHeight - titleHeight - summaryHeight;
   const bounds = { width: contentSize.width, height: Math.min(freeHeight, MAX_COVER_PHOTO_HEIGHT) };
-  return renderImage(resolveImage(COVER_PHOTO_KEY), fitSize(coverFigure.attachment, bounds));
+  const image = renderImage(resolveImage(COVER_PHOTO_KEY), fitSize(coverFigure.attachment, bounds));
+  return html`<div class="cover-photo">${image}</div>`;
 }
 
 function renderStatus(status: ClaimStatus): Html {

@@ -5,7 +5,7 @@ import { CAPTION_GAP, FIGURE_GAP, HEADING_HEIGHT, PAGE_HEIGHT_TOLERANCE } from "
 import { textStyles, type TextStyle } from "../layout/text-metrics";
 import { html, Html } from "./html";
 
-const { ink, secondary, line } = palettes.light;
+const { ink, secondary, line, card, white } = palettes.light;
 const LABEL_COLUMN_WIDTH = 124;
 const PARTY_LABEL_WIDTH = 84;
 /** Room for three lines of text, which must follow a heading or label on the same page. */
@@ -28,6 +28,8 @@ function renderTextStyle({ fontSize, lineHeight }: TextStyle): string {
 // - Without `overflow-wrap: anywhere`, one long word shrinks the whole document.
 // - WebKit ignores `break-after: avoid`, so `.keep-with-next` reserves space with padding.
 // - WebKit honours `break-inside: avoid` only on plain blocks, so rows are not table rows.
+// - Ligatures and Outfit's alternate "$" ("rvrn") have no Unicode mapping, so they cannot be copied.
+// - Floats are painted first, which breaks the reading order, so labels are zero-height blocks.
 // - A fixed height would drop overflowing text, so only the cover has one.
 function renderStylesheet({ width, height }: Size): string {
   return `
@@ -41,6 +43,7 @@ body {
   color: ${ink};
   font-family: Outfit, -apple-system, Roboto, "Noto Sans", sans-serif;
   font-variant-ligatures: no-common-ligatures;
+  font-feature-settings: "rvrn" 0;
   ${renderTextStyle(textStyles.body)}
   word-spacing: 0.8pt;
   overflow-wrap: anywhere;
@@ -52,7 +55,7 @@ img { display: block; flex: none; }
 h1, h2, strong, .strong { font-weight: 600; }
 .muted { color: ${secondary}; }
 .small { ${renderTextStyle(textStyles.small)} color: ${secondary}; }
-.user-text { white-space: pre-wrap; min-height: 1em; }
+.user-text { white-space: pre-wrap; min-height: ${textStyles.body.lineHeight}pt; }
 
 .page-start { break-before: page; }
 section:first-child > .page-start:first-child { break-before: auto; }
@@ -72,11 +75,12 @@ h2 { flex: 1; font-size: 13pt; line-height: 18pt; }
 .row-label { width: ${LABEL_COLUMN_WIDTH}pt; height: 0; color: ${secondary}; }
 .row-body { padding: 0 0 6pt ${LABEL_COLUMN_WIDTH}pt; }
 .field { padding-left: ${PARTY_LABEL_WIDTH}pt; }
-.field-label { float: left; margin-left: -${PARTY_LABEL_WIDTH}pt; color: ${secondary}; }
+.field-label { height: 0; margin-left: -${PARTY_LABEL_WIDTH}pt; color: ${secondary}; }
 
 .figure-row { display: flex; justify-content: space-between; padding-top: ${FIGURE_GAP}pt; }
 .framed img { outline: 0.5pt solid ${line}; outline-offset: -0.75pt; }
 figcaption { ${renderTextStyle(textStyles.caption)} }
+figcaption .user-text { min-height: 0; }
 figure.below figcaption { padding-top: ${CAPTION_GAP}pt; }
 figure.below strong { margin-right: 4pt; }
 figure.beside { display: flex; align-items: flex-start; }
@@ -103,7 +107,8 @@ h1 { font-size: 32pt; line-height: 40pt; }
 .cover-reference { padding: 2pt 0 10pt; border-bottom: 0.75pt solid ${ink}; font-size: 11pt; }
 .cover-title { padding: 14pt 0; font-weight: 600; ${renderTextStyle(textStyles.title)} }
 .cover-summary { display: flex; justify-content: space-between; align-items: flex-start; }
-img + .cover-summary { padding-top: 18pt; }
+.cover-photo { margin-bottom: 18pt; background: ${card}; }
+.cover-photo img { margin: 0 auto; background: ${white}; }
 .facts { display: flex; flex-wrap: wrap; justify-content: space-between; }
 .fact { padding: 4pt 0 6pt; border-top: 0.5pt solid ${line}; }
 .contents-entry { padding-top: 2pt; }
