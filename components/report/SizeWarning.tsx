@@ -1,6 +1,6 @@
 import { Notice } from "@/components/ui/Notice";
 import { LARGE_REPORT_IMAGE_COUNT } from "@/lib/report/content";
-import { TARGET_REPORT_BYTES } from "@/lib/report/images/size-model";
+import { MAX_MAILABLE_REPORT_BYTES } from "@/lib/report/images/size-model";
 import type { ReportPlan } from "@/lib/report/layout/plan";
 import { formatFileSize } from "@/lib/text/quantities";
 
@@ -15,7 +15,7 @@ export function SizeWarning({
   if (plan.figures.length > LARGE_REPORT_IMAGE_COUNT) {
     sentences.push(`With more than ${LARGE_REPORT_IMAGE_COUNT} images, the file may be large.`);
   }
-  if (estimatedBytes > TARGET_REPORT_BYTES) {
+  if (estimatedBytes > MAX_MAILABLE_REPORT_BYTES) {
     const { columnCount, figures } = plan.grids.photos;
     const canUseSmallerPhotos = columnCount === 1 && figures.length > 0;
     sentences.push(

@@ -1,5 +1,4 @@
 import { TextInput, View } from "react-native";
-import { usePalette } from "@/hooks/theme";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -16,12 +15,11 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
       <TextInput
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={usePalette().muted}
         value={value}
         onChangeText={onChangeText}
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 rounded-control px-2 font-regular text-[16px] text-ink"
+        className="min-h-11 min-w-0 flex-1 rounded-control px-2 font-regular text-[16px] text-ink placeholder:text-muted"
       />
       {value !== "" && (
         <Touchable

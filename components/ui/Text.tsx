@@ -27,7 +27,7 @@ export function Text({ variant = "body", color = "ink", className, ...props }: T
   const palette = usePalette();
   return (
     <NativeText
-      className={clsx(variantClasses[variant], className)}
+      className={clsx("min-w-0 max-w-full", variantClasses[variant], className)}
       style={{ color: palette[color] }}
       {...props}
     />

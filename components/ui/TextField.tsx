@@ -1,7 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactNode, Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
-import { usePalette } from "@/hooks/theme";
 import { Field, getFieldFrameClassName, type FieldProps } from "./Field";
 
 // `maxLength` is excluded because it silently cuts pasted text.
@@ -12,17 +11,15 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "maxLen
 }
 
 export function TextField({ label, error, hint, accessory, className, ...props }: TextFieldProps) {
-  const palette = usePalette();
   return (
     <Field label={label} error={error} hint={hint}>
       <View className={clsx("flex-row", getFieldFrameClassName(error))}>
         <TextInput
           aria-label={label}
           accessibilityHint={error}
-          placeholderTextColor={palette.muted}
           textAlignVertical={props.multiline ? "top" : "center"}
           className={clsx(
-            "min-w-0 flex-1 rounded-control p-3 font-regular text-ink",
+            "min-w-0 flex-1 rounded-control p-3 font-regular text-ink placeholder:text-muted",
             // A line height misaligns a single-line input on iOS.
             props.multiline ? "max-h-56 min-h-24 text-input" : "text-[16px]",
             className,
