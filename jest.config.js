@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   "@noble",
   "@peculiar",
   "@scure",
+  "asn1js",
   "p-limit",
   "p-timeout",
   "yocto-queue",

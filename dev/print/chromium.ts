@@ -3,7 +3,10 @@ import path from "node:path";
 import { chromium, type Browser, type LaunchOptions, type Page } from "@playwright/test";
 import which from "which";
 import type { Size } from "@/lib/device/images";
-import { MAX_ANDROID_HTML_BYTES, type Printer } from "@/lib/device/printer";
+import type { Printer } from "@/lib/device/printer";
+
+/** Android's web view refuses a data URL over 20 MiB, which holds about this much HTML. */
+export const MAX_ANDROID_HTML_BYTES = 15_000_000;
 
 const COMMAND_NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
 const INSTALL_PATHS = [
