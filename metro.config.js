@@ -1,8 +1,3 @@
-const { getDefaultConfig } = require("expo/metro-config");
-const { withNativeWind } = require("nativewind/metro");
+const { createMetroConfig } = require("./metro.base");
 
-// `inlineRem` defaults to 14 on phones. At 16, one Tailwind spacing unit is 4 points.
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: "./global.css",
-  inlineRem: 16,
-});
+module.exports = createMetroConfig(__dirname);

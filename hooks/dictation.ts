@@ -13,7 +13,6 @@ export function useDictation(onDictated: (text: string, cursorIndex: number) => 
   const { data: availability, refetch } = useQuery({
     queryKey: ["speechAvailability"],
     queryFn: () => speech.getAvailability(),
-    staleTime: 0,
   });
 
   // The user may have granted the permission in the system settings.

@@ -6,8 +6,9 @@ export function createQueryClient(showError: (message: string) => void): QueryCl
   return new QueryClient({
     defaultOptions: {
       // Any other `networkMode` pauses queries and mutations while the device is offline.
-      queries: { networkMode: "always", retry: false, staleTime: Infinity },
-      mutations: { networkMode: "always" },
+      // Everything is read locally, so nothing is worth keeping once its screen has closed.
+      queries: { networkMode: "always", gcTime: 0, retry: false, staleTime: Infinity },
+      mutations: { networkMode: "always", gcTime: 0 },
     },
     mutationCache: new MutationCache({
       onError(error, _variables, _result, mutation) {

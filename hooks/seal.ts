@@ -8,7 +8,5 @@ export function useSealFingerprint() {
   return useQuery({
     queryKey: ["sealFingerprint"],
     queryFn: async () => (await getSealIdentity(device)).fingerprint,
-    // The key can be deleted or lost, so the fingerprint is not kept between screens.
-    gcTime: 0,
   });
 }

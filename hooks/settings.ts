@@ -7,7 +7,11 @@ import { readSettings, updateSettings } from "@/lib/settings/settings";
 import type { Settings } from "@/shared/settings";
 
 export function getSettingsQueryOptions(flags: KeyValueStorage) {
-  return queryOptions({ queryKey: ["settings"], queryFn: () => readSettings(flags) });
+  return queryOptions({
+    queryKey: ["settings"],
+    queryFn: () => readSettings(flags),
+    gcTime: Infinity,
+  });
 }
 
 /** Never suspends in practice: `useOpenedStore` has fetched the settings. */

@@ -26,6 +26,11 @@ export function useExclusiveMutation<Result, Variables = void>(
   return { ...mutation, mutate };
 }
 
+function hasSamePercentage(first: Progress, second: Progress): boolean {
+  if (first.fraction === undefined || second.fraction === undefined) return false;
+  return Math.floor(first.fraction * 100) === Math.floor(second.fraction * 100);
+}
+
 /** A long mutation: it reports progress, keeps the screen on, and is aborted on unmount. */
 export function useTask<Result, Variables = void>(
   runTask: (variables: Variables, options: TaskOptions) => Promise<Result>,
@@ -35,6 +40,11 @@ export function useTask<Result, Variables = void>(
   const [progress, setProgress] = useState<Progress | null>(null);
   const controller = useRef<AbortController>(null);
 
+  // A backup reports tens of thousands of steps; rendering each would slow it down.
+  function updateProgress(next: Progress) {
+    setProgress((current) => (current && hasSamePercentage(current, next) ? current : next));
+  }
+
   const mutation = useExclusiveMutation({
     ...options,
     async mutationFn(variables: Variables) {
@@ -43,7 +53,7 @@ export function useTask<Result, Variables = void>(
       try {
         return await runTask(variables, {
           signal: controller.current.signal,
-          onProgress: setProgress,
+          onProgress: updateProgress,
         });
       } finally {
         releaseWakeLock();

@@ -11,7 +11,7 @@ import {
 } from "./generations";
 import type { LoadedStore } from "./load-store";
 import { QueuedRepository } from "./queued-repository";
-import { collectFileUris } from "./references";
+import { collectFileUris, FILE_TABLE_NAMES } from "./references";
 import type { StagedFile } from "./repository";
 import { collectIds } from "./rows";
 
@@ -26,6 +26,11 @@ function hasDeletedRows(before: Tables, after: Tables): boolean {
 function excludeReferencedFiles(fileUris: Iterable<string>, tables: Tables): string[] {
   const referencedUris = collectFileUris(tables);
   return [...fileUris].filter((fileUri) => !referencedUris.has(fileUri));
+}
+
+function findUnreferencedFiles(before: Tables, after: Tables): string[] {
+  const isUnchanged = FILE_TABLE_NAMES.every((name) => before[name] === after[name]);
+  return isUnchanged ? [] : excludeReferencedFiles(collectFileUris(before), after);
 }
 
 /** The crash-safe repository on the device's file system. See docs/storage.md. */
@@ -108,7 +113,7 @@ export class FileRepository extends QueuedRepository {
   }
 
   private async cleanUpAfterCommit(previous: Tables, next: Tables): Promise<void> {
-    const unreferencedUris = excludeReferencedFiles(collectFileUris(previous), next);
+    const unreferencedUris = findUnreferencedFiles(previous, next);
     if (unreferencedUris.length > 0 || hasDeletedRows(previous, next)) {
       await this.purgeDeletedData(next, unreferencedUris);
     } else if (this.lastGeneration === 1) {

@@ -2,6 +2,9 @@ import { TABLE_NAMES, type Tables } from "@/shared/tables";
 import { collectIds, filterRows } from "./rows";
 import { CLAIM_CHILD_TABLE_NAMES } from "./updated-at";
 
+/** The tables whose rows reference files. */
+export const FILE_TABLE_NAMES = ["attachments", "sketches", "reports"] as const;
+
 export function collectFileUris({ attachments, sketches, reports }: Tables): Set<string> {
   return new Set([
     ...attachments.map((attachment) => attachment.fileUri),

@@ -1,10 +1,10 @@
 import type { FilePath, FileSystem } from "@/lib/device/files";
-import { encodeJson, readJson } from "@/lib/files/json";
+import { encodeJson } from "@/lib/files/json";
 import { joinPath } from "@/lib/files/paths";
 import { TABLE_NAMES, tablesSchema, type TableName, type Tables } from "@/shared/tables";
 import { assertReferentialIntegrity } from "./references";
 
-// Keyed by array identity, so that an unchanged table is serialised only once.
+// Keyed by array identity, so that an unchanged table is not serialised again.
 const encodedTables = new WeakMap<object, Uint8Array>();
 
 function encodeTable(rows: Tables[TableName]): Uint8Array {
@@ -34,13 +34,17 @@ export async function writeTableFiles(
 
 /** Rejects unless every table in `directory` exists, matches its schema and has valid references. */
 export async function readTableFiles(files: FileSystem, directory: FilePath): Promise<Tables> {
-  const entries = await Promise.all(
-    TABLE_NAMES.map(async (name) => [
-      name,
-      await readJson(files, joinPath(directory, getTableFileName(name))),
-    ]),
+  const documents = await Promise.all(
+    TABLE_NAMES.map(async (name) => {
+      const text = await files.readText(joinPath(directory, getTableFileName(name)));
+      return { name, text };
+    }),
   );
-  const tables = tablesSchema.parse(Object.fromEntries(entries));
+  const tables = tablesSchema.parse(
+    Object.fromEntries(documents.map(({ name, text }) => [name, JSON.parse(text)])),
+  );
   assertReferentialIntegrity(tables);
+  for (const { name, text } of documents)
+    encodedTables.set(tables[name], new TextEncoder().encode(text));
   return tables;
 }
