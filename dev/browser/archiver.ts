@@ -4,12 +4,13 @@ import type { FilePath, FileSystem } from "@/lib/device/files";
 import { joinPath } from "@/lib/files/paths";
 
 async function readTree(files: FileSystem, directory: FilePath): Promise<Zippable> {
-  const entries = (await files.listDirectory(directory)).map(async (name) => {
+  const tree: Zippable = {};
+  for (const name of await files.listDirectory(directory)) {
     const path = joinPath(directory, name);
     const isDirectory = (await files.getFileSize(path)) === null;
-    return [name, await (isDirectory ? readTree(files, path) : files.readBytes(path))];
-  });
-  return Object.fromEntries(await Promise.all(entries));
+    tree[name] = await (isDirectory ? readTree(files, path) : files.readBytes(path));
+  }
+  return tree;
 }
 
 /** Reads and writes real zips on any `FileSystem`. Unlike the phone's, it works in memory. */

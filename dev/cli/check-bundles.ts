@@ -1,9 +1,9 @@
 // Exports the Android and iOS bundles, and fails if either contains a module from dev/ or test/.
-import { execFileSync } from "node:child_process";
-import { mkdtemp, readFile, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { z } from "zod";
+import { withSystemTemporaryDirectory } from "../node/temporary-directory";
+import { runExpoCli } from "../server/expo-cli";
 import { runCommand } from "./run-command";
 
 const PROJECT_ROOT = path.resolve(__dirname, "../..");
@@ -22,8 +22,8 @@ async function readJsonFile(filePath: string): Promise<unknown> {
   return JSON.parse(await readFile(filePath, "utf8"));
 }
 
-function exportBundles(outputDirectory: string): void {
-  const args = [
+function exportBundles(outputDirectory: string): Promise<void> {
+  return runExpoCli([
     "export",
     ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
     "--output-dir",
@@ -31,12 +31,8 @@ function exportBundles(outputDirectory: string): void {
     "--source-maps",
     // The Hermes compiler has no Linux Arm build, and bytecode does not change the module list.
     "--no-bytecode",
-  ];
-  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
-    cwd: PROJECT_ROOT,
-    env: { ...process.env, CI: "1", EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" },
-    stdio: "inherit",
-  });
+    PROJECT_ROOT,
+  ]);
 }
 
 async function checkSourceMap(platform: string, sourceMapPath: string): Promise<void> {
@@ -52,10 +48,9 @@ async function checkSourceMap(platform: string, sourceMapPath: string): Promise<
   console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
 }
 
-runCommand(async () => {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), "claimfolio-bundles-"));
-  try {
-    exportBundles(outputDirectory);
+runCommand(() =>
+  withSystemTemporaryDirectory(async (outputDirectory) => {
+    await exportBundles(outputDirectory);
     const { fileMetadata } = metadataSchema.parse(
       await readJsonFile(path.join(outputDirectory, "metadata.json")),
     );
@@ -63,7 +58,5 @@ runCommand(async () => {
       const sourceMapPath = path.join(outputDirectory, `${fileMetadata[platform].bundle}.map`);
       await checkSourceMap(platform, sourceMapPath);
     }
-  } finally {
-    await rm(outputDirectory, { recursive: true, force: true });
-  }
-});
+  }),
+);

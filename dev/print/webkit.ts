@@ -3,7 +3,7 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { promisify } from "node:util";
 import type { Printer } from "@/lib/device/printer";
-import { withSystemTemporaryDirectory } from "../node/services";
+import { withSystemTemporaryDirectory } from "../node/temporary-directory";
 
 const SCRIPT_PATH = path.join(__dirname, "webkit-print.py");
 

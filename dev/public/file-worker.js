@@ -13,9 +13,12 @@ async function serveFile(path) {
   const separatorIndex = path.lastIndexOf("/");
   const key = [path.slice(0, separatorIndex + 1), path.slice(separatorIndex + 1)];
   const database = await awaitRequest(indexedDB.open("claimfolio"));
-  const blob = await awaitRequest(database.transaction("entries").objectStore("entries").get(key));
+  const transaction = database.transaction(["entries", "contents"]);
+  const entry = await awaitRequest(transaction.objectStore("entries").get(key));
+  const bytes =
+    entry && (await awaitRequest(transaction.objectStore("contents").get(entry.contentId)));
   database.close();
-  return new Response(blob, { status: blob ? 200 : 404 });
+  return new Response(bytes, { status: bytes ? 200 : 404 });
 }
 
 self.addEventListener("install", () => self.skipWaiting());

@@ -18,6 +18,10 @@ const servePdfjs = sirv(path.dirname(require.resolve("pdfjs-dist/package.json"))
 
 let browser: Browser | undefined;
 
+export async function closePrintBrowser(): Promise<void> {
+  await browser?.close();
+}
+
 function isSameOriginPost({ method, headers }: IncomingMessage): boolean {
   const host = headers.host ?? "";
   return (

@@ -49,13 +49,16 @@ export function readStoredFiles({ page }, pattern) {
     const awaitRequest = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const store = (await awaitRequest(indexedDB.open("claimfolio")))
-      .transaction("entries")
+      .transaction(["entries", "contents"])
       .objectStore("entries");
-    const [keys, blobs] = await Promise.all([store.getAllKeys(), store.getAll()].map(awaitRequest));
+    const [keys, entries] = await Promise.all(
+      [store.getAllKeys(), store.getAll()].map(awaitRequest),
+    );
     const files = {};
     for (const [index, key] of keys.entries()) {
-      if (blobs[index] && pathPattern.test(key.join("")))
-        files[key.join("")] = await blobs[index].text();
+      if (!entries[index] || !pathPattern.test(key.join(""))) continue;
+      const request = store.transaction.objectStore("contents").get(entries[index].contentId);
+      files[key.join("")] = new TextDecoder().decode(await awaitRequest(request));
     }
     return files;
   }, pattern);
@@ -67,11 +70,13 @@ export async function corruptClaimsTable(app, generationCount) {
   await app.page.evaluate(async (corruptPaths) => {
     const request = indexedDB.open("claimfolio");
     await new Promise((resolve) => (request.onsuccess = resolve));
-    const transaction = request.result.transaction("entries", "readwrite");
+    const transaction = request.result.transaction(["entries", "contents"], "readwrite");
     for (const path of corruptPaths) {
-      transaction
+      const lookup = transaction
         .objectStore("entries")
-        .put(new Blob(["[{"]), [path.replace("claims.json", ""), "claims.json"]);
+        .get([path.replace("claims.json", ""), "claims.json"]);
+      lookup.onsuccess = () =>
+        transaction.objectStore("contents").put(new Uint8Array(), lookup.result.contentId);
     }
     await new Promise((resolve) => (transaction.oncomplete = resolve));
   }, paths.slice(-generationCount));
