@@ -1,7 +1,12 @@
 import { Directory, File } from "expo-file-system";
 // The class API lists and deletes on the JavaScript thread, and counts Android's reserved blocks
 // as free space. These functions do neither.
-import { deleteAsync, getFreeDiskStorageAsync, readDirectoryAsync } from "expo-file-system/legacy";
+import {
+  copyAsync,
+  deleteAsync,
+  getFreeDiskStorageAsync,
+  readDirectoryAsync,
+} from "expo-file-system/legacy";
 import type { FilePath, FileSystem } from "@/lib/device/files";
 import { resolveUri } from "./paths";
 
@@ -41,7 +46,12 @@ export const files: FileSystem = {
   },
 
   copyFile: (sourcePath, targetPath) => getFile(sourcePath).copy(getFile(targetPath)),
-  copyPickedFile: (uri, targetPath) => new File(uri).copy(getFile(targetPath)),
+
+  // `File.copy` trusts a content provider's size, which is 0 when the provider streams the file.
+  copyPickedFile: (uri, targetPath) =>
+    uri.startsWith("content://")
+      ? copyAsync({ from: uri, to: resolveUri(targetPath) })
+      : new File(uri).copy(getFile(targetPath)),
 
   async moveEntry(sourcePath, targetPath) {
     const sourceDirectory = getDirectory(sourcePath);

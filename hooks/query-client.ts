@@ -1,8 +1,13 @@
 import { MutationCache, QueryClient } from "@tanstack/react-query";
+import type { Device } from "@/lib/device";
 import { CancelledError, getUserMessage } from "@/lib/errors";
 
+type ShowError = (message: string) => void;
+
+const queryClients = new WeakMap<Device, QueryClient>();
+
 /** Every failed mutation reaches `showError`, unless its `meta.showsErrorInline` is set. */
-export function createQueryClient(showError: (message: string) => void): QueryClient {
+function createQueryClient(showError: ShowError): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // Any other `networkMode` pauses queries and mutations while the device is offline.
@@ -17,4 +22,14 @@ export function createQueryClient(showError: (message: string) => void): QueryCl
       },
     }),
   });
+}
+
+/**
+ * The client holds the opened repository, so it outlives the React tree: Android remounts that when
+ * it recreates the activity, and two repositories must never write to one data directory.
+ */
+export function getQueryClient(device: Device, showError: ShowError): QueryClient {
+  const queryClient = queryClients.get(device) ?? createQueryClient(showError);
+  queryClients.set(device, queryClient);
+  return queryClient;
 }

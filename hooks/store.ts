@@ -18,6 +18,7 @@ export function useOpenedStore() {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: ["store"],
+    gcTime: Infinity,
     structuralSharing: false,
     async queryFn() {
       const { repository, status } = await openRepository(device);

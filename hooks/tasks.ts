@@ -1,5 +1,5 @@
 import { useMutation, type MutateOptions, type UseMutationOptions } from "@tanstack/react-query";
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { useDevice } from "@/context/DeviceContext";
 import type { Progress, TaskOptions } from "@/lib/progress";
 
@@ -31,7 +31,7 @@ function hasSamePercentage(first: Progress, second: Progress): boolean {
   return Math.floor(first.fraction * 100) === Math.floor(second.fraction * 100);
 }
 
-/** A long mutation: it reports progress, keeps the screen on, and is aborted on unmount. */
+/** A long mutation: it reports progress, keeps the screen on, and can be cancelled. */
 export function useTask<Result, Variables = void>(
   runTask: (variables: Variables, options: TaskOptions) => Promise<Result>,
   options?: Omit<UseMutationOptions<Result, Error, Variables>, "mutationFn">,
@@ -61,8 +61,6 @@ export function useTask<Result, Variables = void>(
       }
     },
   });
-
-  useEffect(() => () => controller.current?.abort(), []);
 
   return { ...mutation, progress, cancel: () => controller.current?.abort() };
 }

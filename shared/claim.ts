@@ -63,7 +63,6 @@ export const claimFieldsSchema = claimSchema.omit({
 });
 
 export type Claim = z.infer<typeof claimSchema>;
-export type ClaimFields = z.infer<typeof claimFieldsSchema>;
 export type DamageType = Claim["damageType"];
 export type ObjectCategory = Claim["objectCategory"];
 export type ClaimStatus = Claim["status"];

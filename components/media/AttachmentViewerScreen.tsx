@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import type { ClaimScreenProps } from "@/components/claims/claim-route";
 import { NotFoundScreen } from "@/components/shell/NotFoundScreen";
@@ -8,7 +8,6 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { DeleteButton } from "@/components/ui/DeleteButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen, ScreenFooter } from "@/components/ui/Screen";
-import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { useIsSketchBackground } from "@/hooks/drawing";
@@ -92,7 +91,12 @@ function AttachmentViewer({ item, attachments, onShow }: AttachmentViewerProps) 
       >
         <AttachmentPreview {...item} />
       </View>
-      <ScrollContent>
+      {/* The shrinking preview lifts the caption above the keyboard, so this must not scroll too. */}
+      <ScrollView
+        className="flex-1"
+        contentContainerClassName="gap-3 p-3"
+        keyboardShouldPersistTaps="handled"
+      >
         <TextField
           label="Caption"
           placeholder="What does this show?"
@@ -105,7 +109,7 @@ function AttachmentViewer({ item, attachments, onShow }: AttachmentViewerProps) 
           onSubmitEditing={() => saveAndShow(next)}
         />
         <AttachmentActions attachment={attachment} claimAttachments={attachments} />
-      </ScrollContent>
+      </ScrollView>
       <ScreenFooter>
         <ButtonRow>
           <Button

@@ -66,21 +66,23 @@ export function SignaturePadScreen() {
     });
   }
 
+  // In the header, a growing button would take the title's width.
+  const buttonClassName = isCompact ? "px-6" : "grow";
   const buttons = (
-    <ButtonRow>
+    <>
       <Button
         variant="secondary"
-        className="grow px-6"
+        className={buttonClassName}
         label="Clear"
         onPress={() => setStrokes([])}
       />
       <Button
-        className="grow-[3] px-6"
+        className={buttonClassName}
         label="Confirm"
         isBusy={captureSignature.isPending || captureSignature.isSuccess}
         onPress={confirmSignature}
       />
-    </ButtonRow>
+    </>
   );
 
   return (
@@ -112,7 +114,11 @@ export function SignaturePadScreen() {
           </View>
         )}
       </View>
-      {!isCompact && <ScreenFooter>{buttons}</ScreenFooter>}
+      {!isCompact && (
+        <ScreenFooter>
+          <ButtonRow>{buttons}</ButtonRow>
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

@@ -7,14 +7,15 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { vars } from "nativewind";
-import { useState, type PropsWithChildren } from "react";
+import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { ConfirmProvider } from "@/components/ui/ConfirmProvider";
 import { OverlayHost } from "@/components/ui/Overlay";
 import { showToast, Toasts } from "@/components/ui/Toasts";
-import { createQueryClient } from "@/hooks/query-client";
+import { useDevice } from "@/context/DeviceContext";
+import { getQueryClient } from "@/hooks/query-client";
 import { usePalette } from "@/hooks/theme";
 
 const fonts = {
@@ -28,7 +29,7 @@ const fonts = {
 /** The providers that every screen needs, including the error screen. */
 export function AppShell({ children }: PropsWithChildren) {
   const palette = usePalette();
-  const [queryClient] = useState(() => createQueryClient((message) => showToast("error", message)));
+  const queryClient = getQueryClient(useDevice(), (message) => showToast("error", message));
   // After a font error, system fonts are better than no app.
   const [areFontsLoaded, fontError] = useFonts(fonts);
 

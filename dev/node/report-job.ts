@@ -20,9 +20,9 @@ export const reportInputSchema = claimInputSchema.extend({
   signature: z.string("Please sign first: name the signature's image file."),
 });
 
-export type ReportInput = z.infer<typeof reportInputSchema>;
+type ReportInput = z.infer<typeof reportInputSchema>;
 
-export async function pickLocalFile(filePath: string): Promise<PickedFile> {
+async function pickLocalFile(filePath: string): Promise<PickedFile> {
   const name = path.basename(filePath);
   const stats = await explainFailure(`${name}: The file was not found.`, () => fs.stat(filePath));
   return { uri: filePath, name, sizeBytes: stats.size };

@@ -10,14 +10,14 @@ export async function captureView(
   pixelSize: Size,
   targetPath: FilePath,
 ): Promise<void> {
-  // view-shot takes points on iOS and pixels on Android.
+  // view-shot takes points on iOS and pixels on Android. A fraction would leave a translucent edge.
   const pixelsPerUnit = Platform.OS === "ios" ? PixelRatio.get() : 1;
   const base64 = await captureRef(view, {
     format: "png",
     // The default, "tmpfile", may write to Android's external cache, outside private storage.
     result: "base64",
-    width: pixelSize.width / pixelsPerUnit,
-    height: pixelSize.height / pixelsPerUnit,
+    width: Math.round(pixelSize.width / pixelsPerUnit),
+    height: Math.round(pixelSize.height / pixelsPerUnit),
   });
   new File(resolveUri(targetPath)).write(base64, { encoding: "base64" });
 }

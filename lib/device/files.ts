@@ -19,7 +19,7 @@ export interface FileSystem {
   writeBytes(path: FilePath, bytes: Uint8Array): Promise<void>;
   /** Rejects if `targetPath` exists. */
   copyFile(sourcePath: FilePath, targetPath: FilePath): Promise<void>;
-  /** Copies the `uri` of a `PickedFile`. Rejects if `targetPath` exists. */
+  /** Copies the `uri` of a `PickedFile` to `targetPath`, which must not exist. */
   copyPickedFile(uri: string, targetPath: FilePath): Promise<void>;
   /** Atomically renames a file or directory. Rejects if `targetPath` exists. */
   moveEntry(sourcePath: FilePath, targetPath: FilePath): Promise<void>;

@@ -1,5 +1,5 @@
 /** The state of one dictation session in a text field. */
-export interface Transcript {
+interface Transcript {
   textBeforeCursor: string;
   textAfterCursor: string;
   finalText: string;

@@ -2,7 +2,7 @@ import type { Stroke } from "@/shared/sketch";
 
 const MAX_UNDO_DEPTH = 50;
 
-export interface History {
+interface History {
   past: Stroke[][];
   present: Stroke[];
   future: Stroke[][];

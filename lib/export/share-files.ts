@@ -6,7 +6,7 @@ import { createSafeFileName } from "./file-names";
 
 // The receiving app may read a shared file at any later time, so it stays until the next launch.
 
-export type ShareServices = Services<"files" | "crypto" | "sharing" | "archiver">;
+type ShareServices = Services<"files" | "crypto" | "sharing" | "archiver">;
 
 export async function shareFile(services: ShareServices, file: ExportFile): Promise<void> {
   const path = await copyExportFile(services, file, await createTemporaryDirectory(services));

@@ -6,8 +6,6 @@ import { BYTES_PER_MEGABYTE } from "@/shared/limits";
 /** Larger than the largest report, so a failed write with less than this free is a full disk. */
 const LOW_SPACE_BYTES = 64 * BYTES_PER_MEGABYTE;
 
-export class DiskFullError extends UserError {}
-
 /** The platforms have no disk-full error code, so a failure is classified by the free space. */
 export async function detectFullDisk<Result>(
   files: FileSystem,
@@ -18,7 +16,7 @@ export async function detectFullDisk<Result>(
   } catch (error) {
     if (isClassifiedError(error)) throw error;
     if ((await files.getFreeBytes()) >= LOW_SPACE_BYTES) throw error;
-    throw new DiskFullError("Your device's storage is full. Free some space and try again.", {
+    throw new UserError("Your device's storage is full. Free some space and try again.", {
       cause: error,
     });
   }
@@ -31,7 +29,7 @@ export function sumSizeBytes(items: { sizeBytes: number }[]): number {
 export async function requireFreeSpace(files: FileSystem, requiredBytes: number): Promise<void> {
   const freeBytes = await files.getFreeBytes();
   if (freeBytes >= requiredBytes) return;
-  throw new DiskFullError(
+  throw new UserError(
     `There is not enough free space: this needs ${formatFileSize(requiredBytes)}, and ` +
       `${formatFileSize(freeBytes)} is free. Free some space and try again.`,
   );

@@ -1,4 +1,4 @@
-import { filetypemime } from "magic-bytes.js";
+import { filetypemime, register } from "magic-bytes.js";
 
 const SIGNATURE_BYTE_COUNT = 1024;
 const PDF_TRAILER_BYTE_COUNT = 8192;
@@ -7,13 +7,16 @@ const IMPORTABLE_MIME_TYPES = [
   "application/pdf",
   "image/jpeg",
   "image/png",
-  "image/heic",
   "image/heif",
   "image/avif",
   "image/webp",
   "image/gif",
   "image/bmp",
 ];
+
+// The library lacks the brand "heix", which phones write for 10-bit HEIC photos.
+const HEIX_SIGNATURE = ["0x66", "0x74", "0x79", "0x70", "0x68", "0x65", "0x69", "0x78"];
+register("heif", HEIX_SIGNATURE, { mime: "image/heif" }, 4);
 
 /** Detects the type from the leading bytes. Returns undefined for a type that cannot be imported. */
 export function detectImportableMimeType(bytes: Uint8Array): string | undefined {

@@ -3,7 +3,7 @@ import type { Services } from "@/lib/services";
 import { FileRepository } from "./file-repository";
 import { loadStore, type LoadedStore } from "./load-store";
 
-export interface OpenedRepository {
+interface OpenedRepository {
   repository: FileRepository;
   /** With "unreadable", `repository` is empty and must be used only with the user's consent. */
   status: LoadedStore["status"];

@@ -1,6 +1,5 @@
 import { existsSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
-import { afterAll, beforeAll, describe, expect, test } from "@jest/globals";
 import { AndroidConfig, XML } from "expo/config-plugins";
 import { DATA_DIRECTORY_NAME } from "@/device/data-directory";
 import {

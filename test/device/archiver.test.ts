@@ -1,4 +1,3 @@
-import { expect, jest, test } from "@jest/globals";
 import { BEST_SPEED, listContents, unzip, zip } from "react-native-zip-archive";
 import { archiver } from "@/device/archiver";
 

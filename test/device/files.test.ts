@@ -1,6 +1,5 @@
-import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { Directory, File } from "expo-file-system";
-import { deleteAsync, readDirectoryAsync } from "expo-file-system/legacy";
+import { copyAsync, deleteAsync, readDirectoryAsync } from "expo-file-system/legacy";
 import { files } from "@/device/files";
 import type { FilePath } from "@/lib/device/files";
 import { CACHE_URI, createFile, DATA_URI, resetFileSystem } from "./native-fixtures";
@@ -111,5 +110,13 @@ describe("deleteEntry", () => {
   test("deletes idempotently with the asynchronous API", async () => {
     await files.deleteEntry("data/media");
     expect(deleteAsync).toHaveBeenLastCalledWith(`${DATA_URI}media`, { idempotent: true });
+  });
+});
+
+test("copyPickedFile streams a content URI", async () => {
+  await files.copyPickedFile("content://provider/7", "cache/source");
+  expect(copyAsync).toHaveBeenCalledWith({
+    from: "content://provider/7",
+    to: `${CACHE_URI}source`,
   });
 });

@@ -1,4 +1,3 @@
-import { beforeEach, expect, jest, test } from "@jest/globals";
 import { File } from "expo-file-system";
 import { ImageManipulator, type ImageManipulatorContext } from "expo-image-manipulator";
 import { images } from "@/device/images";

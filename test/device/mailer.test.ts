@@ -1,4 +1,3 @@
-import { beforeEach, expect, jest, test } from "@jest/globals";
 import { composeAsync, isAvailableAsync, MailComposerStatus } from "expo-mail-composer";
 import { mailer } from "@/device/mailer";
 import type { MailMessage } from "@/lib/device/sharing";

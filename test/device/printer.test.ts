@@ -1,4 +1,3 @@
-import { beforeEach, expect, jest, test } from "@jest/globals";
 import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { printer } from "@/device/printer";

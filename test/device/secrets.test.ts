@@ -1,4 +1,3 @@
-import { expect, jest, test } from "@jest/globals";
 import { getItemAsync, setItemAsync } from "expo-secure-store";
 import { secrets } from "@/device/secrets";
 

@@ -1,4 +1,3 @@
-import { beforeEach, expect, jest, test } from "@jest/globals";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { sharing } from "@/device/sharing";

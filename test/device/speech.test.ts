@@ -1,6 +1,5 @@
 import { EventEmitter } from "node:events";
 import { setImmediate as flushPromises } from "node:timers/promises";
-import { afterEach, beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { getLocales, type Locale } from "expo-localization";
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 import { Platform } from "react-native";

@@ -1,4 +1,3 @@
-import { beforeEach, expect, jest, test } from "@jest/globals";
 import * as Haptics from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getLocales, type Locale } from "expo-localization";

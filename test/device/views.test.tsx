@@ -1,4 +1,3 @@
-import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";

@@ -68,6 +68,7 @@ export const test = baseTest.extend({
   engine: ["chromium", { option: true, scope: "worker" }],
   printer: [({ engine }, provide) => withPrinter(engine, provide), { scope: "worker" }],
   services: ({ printer }, provide) => withNodeServices(printer, provide),
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   directory: ({}, provide) => withSystemTemporaryDirectory(provide),
 
   createRequest: ({ services, directory }, provide) =>

@@ -126,6 +126,16 @@ test("a sheet opens above its screen", async () => {
   expect(screen.getByText("Last changed")).toBeOnTheScreen();
 });
 
+test("remounting the app reuses the opened repository", async () => {
+  await openRoute("index");
+  screen.unmount();
+  const readText = jest.spyOn(device.files, "readText");
+
+  await openRoute("index");
+
+  expect(readText).not.toHaveBeenCalled();
+});
+
 if (Platform.OS === "android") {
   test("the back key asks before discarding an edit", async () => {
     const addEventListener = jest.spyOn(BackHandler, "addEventListener");

@@ -13,7 +13,7 @@ import {
   type CompressionLevel,
 } from "./size-model";
 
-export interface PreparedImages {
+interface PreparedImages {
   /** Keyed by figure label. */
   images: Map<string, PrintImage>;
   estimatedReportBytes: number;
@@ -27,10 +27,15 @@ function encodeFigure(
 ): Promise<PrintImage> {
   const { attachment, label } = figure;
   const name = attachment.caption || attachment.originalName;
-  const maxLongSide = getTargetLongSide(plan, figure, level);
+  const encoding = {
+    jpegLongSide: getTargetLongSide(plan, figure, level),
+    // pdf-lib decodes a PNG in JavaScript, which is slow on Hermes, so it gets the minimum dpi.
+    pngLongSide: getTargetLongSide(plan, figure, getMaxCompression(plan)),
+    quality: level.quality,
+  };
   return explainFailure(
     `${label} (${name}) is missing or cannot be read. Untick it or add it again.`,
-    () => cache.getImage(attachment, { maxLongSide, quality: level.quality }),
+    () => cache.getImage(attachment, encoding),
   );
 }
 

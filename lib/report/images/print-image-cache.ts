@@ -20,7 +20,9 @@ export interface PrintImage {
 }
 
 interface Encoding {
-  maxLongSide: number;
+  jpegLongSide: number;
+  /** Used for a transparent image. */
+  pngLongSide: number;
   quality: number;
 }
 
@@ -38,7 +40,7 @@ export class PrintImageCache {
 
   /** Background preparation and generation overlap, so a request may join one in progress. */
   getImage(attachment: ImageAttachment, encoding: Encoding): Promise<PrintImage> {
-    const key = [attachment.fileUri, encoding.maxLongSide, encoding.quality].join();
+    const key = JSON.stringify([attachment.fileUri, encoding]);
     const createImage = () =>
       detectFullDisk(this.services.files, () => this.createImage(attachment, encoding));
     const image = this.findIntactImage(key).then(
@@ -66,7 +68,14 @@ export class PrintImageCache {
     const mimeType = await chooseOutputMimeType(this.services, sourcePath, attachment.mimeType);
     const path = allocateStagedFile(crypto, this.directory, mimeType).stagedPath;
     await files.createDirectory(this.directory);
-    await images.resizeImage({ sourcePath, targetPath: path, mimeType, ...encoding });
+    const maxLongSide = mimeType === "image/png" ? encoding.pngLongSide : encoding.jpegLongSide;
+    await images.resizeImage({
+      sourcePath,
+      targetPath: path,
+      mimeType,
+      maxLongSide,
+      quality: encoding.quality,
+    });
     const sizeBytes = await files.getFileSize(path);
     if (!sizeBytes) throw new Error(`resizeImage wrote no data to ${path}`);
     return { path, mimeType, sizeBytes };

@@ -1,4 +1,5 @@
 import sharp from "sharp";
+import { detectImportableMimeType } from "@/lib/media/file-type";
 import { importFiles } from "@/lib/media/import-files";
 import { importPendingPhotos, pickAndImportFiles } from "@/lib/media/pick-files";
 import { MAX_IMPORT_BYTES } from "@/shared/limits";
@@ -189,4 +190,10 @@ test("a photo taken while Android destroyed the app reaches its claim", async ()
   expect(services.repository.getTables().attachments).toMatchObject([
     { claimId, kind: "photo", hasCameraTime: true },
   ]);
+});
+
+test.each(["heic", "heix", "mif1"])("a file with the brand %s is detected as HEIF", (brand) => {
+  const header = Buffer.from(`\0\0\0\x18ftyp${brand}\0\0\0\0`);
+
+  expect(detectImportableMimeType(header)).toBe("image/heif");
 });
