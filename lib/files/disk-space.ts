@@ -6,6 +6,10 @@ import { BYTES_PER_MEGABYTE } from "@/shared/limits";
 /** Larger than the largest report, so a failed write with less than this free is a full disk. */
 const LOW_SPACE_BYTES = 64 * BYTES_PER_MEGABYTE;
 
+export async function isLowOnSpace(files: FileSystem): Promise<boolean> {
+  return (await files.getFreeBytes()) < LOW_SPACE_BYTES;
+}
+
 /** The platforms have no disk-full error code, so a failure is classified by the free space. */
 export async function detectFullDisk<Result>(
   files: FileSystem,
@@ -15,7 +19,7 @@ export async function detectFullDisk<Result>(
     return await operation();
   } catch (error) {
     if (isClassifiedError(error)) throw error;
-    if ((await files.getFreeBytes()) >= LOW_SPACE_BYTES) throw error;
+    if (!(await isLowOnSpace(files))) throw error;
     throw new UserError("Your device's storage is full. Free some space and try again.", {
       cause: error,
     });

@@ -1,5 +1,5 @@
 import type { FileSystem } from "@/lib/device/files";
-import { detectFullDisk } from "@/lib/files/disk-space";
+import { detectFullDisk, isLowOnSpace } from "@/lib/files/disk-space";
 import { createFileUri, getBaseName, MEDIA_DIRECTORY, resolveFileUri } from "@/lib/files/paths";
 import { deleteIgnoringErrors } from "@/lib/files/temporary";
 import { TABLE_NAMES, type Tables } from "@/shared/tables";
@@ -60,10 +60,13 @@ export class FileRepository extends QueuedRepository {
 
   protected async persistTables(next: Tables, stagedFiles: StagedFile[]): Promise<void> {
     const previous = this.getTables();
+    const unreferencedUris = findUnreferencedFiles(previous, next);
+    const isDeletion = unreferencedUris.length > 0 || hasDeletedRows(previous, next);
     try {
       await detectFullDisk(this.files, async () => {
         await this.quarantineCorruptData();
         await this.moveStagedFiles(stagedFiles);
+        if (isDeletion) await this.freeSpaceForDeletion();
         await this.appendGeneration(next);
       });
     } catch (error) {
@@ -72,7 +75,10 @@ export class FileRepository extends QueuedRepository {
       throw error;
     }
     // The update is committed, so a cleanup failure must not reject it. The next launch retries.
-    await this.cleanUpAfterCommit(previous, next).catch(() => undefined);
+    const cleanup = isDeletion
+      ? this.purgeDeletedData(next, unreferencedUris)
+      : this.keepOneFallback(next);
+    await cleanup.catch(() => undefined);
   }
 
   protected async deleteResidualData(): Promise<void> {
@@ -112,20 +118,19 @@ export class FileRepository extends QueuedRepository {
     this.lastGeneration += 1;
   }
 
-  private async cleanUpAfterCommit(previous: Tables, next: Tables): Promise<void> {
-    const unreferencedUris = findUnreferencedFiles(previous, next);
-    if (unreferencedUris.length > 0 || hasDeletedRows(previous, next)) {
-      await this.purgeDeletedData(next, unreferencedUris);
-    } else if (this.lastGeneration === 1) {
-      // The first generation has no fallback yet.
-      await this.appendGeneration(next);
-    } else {
-      await pruneGenerations(this.files);
-    }
+  /** Deleting is how a user frees a full disk, so there the fallback makes room for the commit. */
+  private async freeSpaceForDeletion(): Promise<void> {
+    if (await isLowOnSpace(this.files)) await pruneGenerations(this.files, 1);
+  }
+
+  private keepOneFallback(tables: Tables): Promise<void> {
+    const isFirstGeneration = this.lastGeneration === 1;
+    return isFirstGeneration ? this.appendGeneration(tables) : pruneGenerations(this.files);
   }
 
   /** Commits again first, so the fallback neither holds deleted rows nor references `fileUris`. */
   private async purgeDeletedData(tables: Tables, fileUris: string[]): Promise<void> {
+    await this.freeSpaceForDeletion();
     await this.appendGeneration(tables);
     await pruneGenerations(this.files);
     await this.deleteMediaFiles(fileUris);

@@ -54,9 +54,9 @@ export async function writeGeneration(
   await files.moveEntry(PENDING_DIRECTORY, getGenerationDirectory(generation));
 }
 
-/** Keeps the newest generation and its predecessor, which is the fallback. */
-export async function pruneGenerations(files: FileSystem): Promise<void> {
-  for (const generation of (await listGenerations(files)).slice(2)) {
+/** By default keeps the newest generation and its predecessor, which is the fallback. */
+export async function pruneGenerations(files: FileSystem, keptCount = 2): Promise<void> {
+  for (const generation of (await listGenerations(files)).slice(keptCount)) {
     await files.deleteEntry(getGenerationDirectory(generation));
   }
 }

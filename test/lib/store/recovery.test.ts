@@ -117,3 +117,17 @@ test("a deleted note remains in no generation", async () => {
 test("only two generations are kept", async () => {
   expect(await listGenerations(services.files)).toHaveLength(2);
 });
+
+test("a claim can be deleted on a disk without a free byte", async () => {
+  const capacityBytes = readAllData().length;
+  const { writeBytes } = services.files;
+  services.files.getFreeBytes = async () => capacityBytes - readAllData().length;
+  services.files.writeBytes = async (path, bytes) => {
+    if (bytes.length > (await services.files.getFreeBytes())) throw new Error("no space left");
+    return writeBytes(path, bytes);
+  };
+
+  await deleteClaim(services, claimId);
+
+  expect(readFileTree(services, "data/media")).toEqual({});
+});
