@@ -45,7 +45,11 @@ function layOutFigure(
   const metadata = formatMetadata(attachment);
   const getCaptionHeight = (width: number) =>
     estimateTextHeight(`${label} · ${metadata}`, width, textStyles.caption) +
-    estimateTextHeight(attachment.caption, width, textStyles.caption);
+    // One line is always reserved, so that photos with and without a short caption print equally large.
+    Math.max(
+      textStyles.caption.lineHeight,
+      estimateTextHeight(attachment.caption, width, textStyles.caption),
+    );
 
   const sizeWithCaptionBelow = fitSize(attachment, {
     width: slot.width,

@@ -9,6 +9,8 @@ import { renderHeading, renderImage, renderRows, renderUserText, type Row } from
 import { html, type Html } from "./html";
 import type { ImageResolver, Section } from "./report-document";
 
+const PDF_SUBHEADING = html`<div class="subheading">PDF files</div>`;
+
 function renderFigure(figure: Figure, slotWidth: number, resolveImage: ImageResolver): Html {
   // Sketches and scans are mostly white, so they need a frame to show their extent.
   const frameClass = getMediaType(figure.attachment) === "photos" ? "" : "framed";
@@ -62,7 +64,7 @@ export function renderMediaSections(plan: ReportPlan, resolveImage: ImageResolve
       title,
       blocks: [
         ...renderGrid(heading, grid, resolveImage),
-        ...renderRows(grid.figures.length === 0 ? heading : html`<br />`, pdfRows),
+        ...renderRows(grid.figures.length === 0 ? heading : PDF_SUBHEADING, pdfRows),
       ],
       figureLabels: grid.figures.map((figure) => figure.label),
     };

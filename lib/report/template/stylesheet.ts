@@ -68,6 +68,7 @@ section:not(:last-child) { margin-bottom: 22pt; }
 
 .heading { height: ${HEADING_HEIGHT}pt; display: flex; border-bottom: 0.75pt solid ${ink}; }
 h2 { flex: 1; font-size: 13pt; line-height: 18pt; }
+.subheading { padding: 14pt 0 4pt; font-weight: 600; }
 .paragraphs { padding-top: 8pt; }
 
 .row-start { border-top: 0.5pt solid ${line}; padding-top: 6pt; }
