@@ -10,7 +10,8 @@ module.exports = {
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {
-    colors: { ...colors, transparent: "transparent" },
+    // Tailwind's base styles colour placeholders with `gray.400`.
+    colors: { ...colors, transparent: "transparent", gray: { 400: colors.secondary } },
     borderRadius: radii,
     fontSize: fontSizes,
     extend: { fontFamily: fontFamilies },

@@ -1,8 +1,10 @@
-import { router, useNavigation } from "expo-router";
+import { router, useFocusEffect, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useConfirm } from "@/context/ConfirmContext";
 import { useDevice } from "@/context/DeviceContext";
+
+const DOUBLE_TAP_TIMEOUT_MS = 350;
 
 /** A screen opened by a link has no history, so it falls back to the claim list. */
 export function goBack(): void {
@@ -46,4 +48,19 @@ export function useLastDefined<Value>(value: Value | undefined): Value | undefin
   const [lastValue, setLastValue] = useState(value);
   if (value !== undefined && value !== lastValue) setLastValue(value);
   return value ?? lastValue;
+}
+
+/** False just after the screen appears, when a touch is the second half of a double tap. */
+export function useIsScreenSettled(): boolean {
+  const [isSettled, setIsSettled] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => setIsSettled(true), DOUBLE_TAP_TIMEOUT_MS);
+      return () => {
+        clearTimeout(timer);
+        setIsSettled(false);
+      };
+    }, []),
+  );
+  return isSettled;
 }

@@ -22,15 +22,40 @@ export function RestoreModeDialog({
   onChoose,
   onClose,
 }: RestoreModeDialogProps) {
+  const dialogProps = {
+    title: "Restore this backup?",
+    message: `It holds ${formatCount(manifest.claimCount, "claim")} and was made on ${formatDateTime(manifest.createdAt)}.`,
+    onClose,
+  };
+  const cancelButton = (
+    <Button variant="secondary" className="grow" label="Cancel" onPress={onClose} />
+  );
+
+  if (currentClaimCount === 0) {
+    const restoreButton = (
+      <Button className="grow" label="Restore" onPress={() => onChoose("replace")} />
+    );
+    return (
+      <Dialog
+        {...dialogProps}
+        buttons={
+          <>
+            {cancelButton}
+            {restoreButton}
+          </>
+        }
+      >
+        <Text>Its reporter name and default message replace those on this device.</Text>
+      </Dialog>
+    );
+  }
   return (
     <Dialog
-      title="Restore this backup?"
-      message={`It holds ${formatCount(manifest.claimCount, "claim")} and was made on ${formatDateTime(manifest.createdAt)}.`}
-      onClose={onClose}
+      {...dialogProps}
       buttons={
         <>
           <Button className="w-full" label="Merge" onPress={() => onChoose("merge")} />
-          <Button variant="secondary" className="grow" label="Cancel" onPress={onClose} />
+          {cancelButton}
           <Button
             variant="dangerOutline"
             className="grow"

@@ -1,6 +1,5 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { View } from "react-native";
 import { FormTextField, type FormTextFieldProps } from "@/components/ui/FormTextField";
 import { IconButton } from "@/components/ui/IconButton";
 import { useDictation } from "@/hooks/dictation";
@@ -22,12 +21,12 @@ export function DictationField<Values extends FieldValues>({
   ...props
 }: DictationFieldProps<Values>) {
   const { value, onChange } = useController({ control: props.control, name: props.name }).field;
-  const cursorIndex = useRef<number>(null);
+  const [cursorIndex, setCursorIndex] = useState<number | null>(null);
   const [isReasonShown, setIsReasonShown] = useState(false);
   const { status, availability, startListening, stopListening, abortListening } = useDictation(
     (text, endIndex) => {
       onChange(text);
-      cursorIndex.current = endIndex;
+      setCursorIndex(endIndex);
       onDictated?.();
     },
   );
@@ -59,7 +58,7 @@ export function DictationField<Values extends FieldValues>({
       <IconButton
         icon="mic"
         label="Dictate"
-        onPress={() => startListening(value, cursorIndex.current ?? value.length)}
+        onPress={() => startListening(value, cursorIndex ?? value.length)}
       />
     );
   }
@@ -70,8 +69,8 @@ export function DictationField<Values extends FieldValues>({
       multiline
       hint={getHint()}
       onChangeText={abortListening}
-      onSelectionChange={({ nativeEvent }) => (cursorIndex.current = nativeEvent.selection.end)}
-      accessory={<View className="w-12 p-0.5">{renderButton()}</View>}
+      onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
+      accessory={renderButton()}
     />
   );
 }

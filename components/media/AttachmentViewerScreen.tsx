@@ -36,7 +36,7 @@ const BACKGROUND_MESSAGE =
 
 interface AttachmentViewerProps {
   item: LabelledAttachment;
-  /** In viewing order. */
+  /** In the claim's order, which a change of category does not disturb. */
   attachments: Attachment[];
   onShow(attachmentId: string): void;
 }
@@ -56,6 +56,12 @@ function AttachmentViewer({ item, attachments, onShow }: AttachmentViewerProps) 
 
   async function saveAndShow(target: Attachment | undefined) {
     if (target && (await caption.trySave())) onShow(target.id);
+  }
+
+  function showAdjacentOrExit() {
+    const adjacent = next ?? previous;
+    if (adjacent) onShow(adjacent.id);
+    else exitAfterSave();
   }
 
   return (
@@ -78,9 +84,7 @@ function AttachmentViewer({ item, attachments, onShow }: AttachmentViewerProps) 
             message={
               isSketchBackground ? `${DELETE_MESSAGE} ${BACKGROUND_MESSAGE}` : DELETE_MESSAGE
             }
-            onConfirm={() =>
-              deleteAttachment.mutate(undefined, { onSuccess: () => exitAfterSave() })
-            }
+            onConfirm={() => deleteAttachment.mutate(undefined, { onSuccess: showAdjacentOrExit })}
           />
         </>
       }
@@ -106,6 +110,8 @@ function AttachmentViewer({ item, attachments, onShow }: AttachmentViewerProps) 
           onBlur={caption.trySave}
           enterKeyHint={next ? "next" : "done"}
           submitBehavior={next ? "submit" : "blurAndSubmit"}
+          // react-native-web knows only the older prop.
+          blurOnSubmit={!next}
           onSubmitEditing={() => saveAndShow(next)}
         />
         <AttachmentActions attachment={attachment} claimAttachments={attachments} />
@@ -140,10 +146,6 @@ export function AttachmentViewerScreen({ claimFile, itemId }: ClaimScreenProps) 
   const item = useLastDefined(items.find(({ attachment }) => attachment.id === attachmentId));
   if (!item) return <NotFoundScreen />;
   return (
-    <AttachmentViewer
-      item={item}
-      attachments={items.map(({ attachment }) => attachment)}
-      onShow={setAttachmentId}
-    />
+    <AttachmentViewer item={item} attachments={claimFile.attachments} onShow={setAttachmentId} />
   );
 }

@@ -20,6 +20,7 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useDevice } from "@/context/DeviceContext";
 import { useSignature } from "@/context/SignatureContext";
+import { useDiscardGuard } from "@/hooks/navigation";
 import { useGenerateReport, usePreparedImages } from "@/hooks/report";
 import { useSettings, useUpdateSettings } from "@/hooks/settings";
 import { CancelledError, getUserMessage } from "@/lib/errors";
@@ -55,6 +56,7 @@ export function ReportBuilderScreen({ claimFile }: ClaimFileProps) {
   );
   const { imageCache, estimatedBytes } = usePreparedImages(plan);
   const { mutate: generateReport, progress, cancel, error } = useGenerateReport();
+  const exitAfterSave = useDiscardGuard(signaturePath !== null || selection !== DEFAULT_SELECTION);
 
   // A signature is used for one report only.
   useEffect(() => () => setSignaturePath(null), [setSignaturePath]);
@@ -71,8 +73,7 @@ export function ReportBuilderScreen({ claimFile }: ClaimFileProps) {
 
   function showReport(report: Report) {
     setSignaturePath(null);
-    system.playHaptic("success");
-    router.replace(getClaimScreenHref(claimId, "report", report.id));
+    exitAfterSave(() => router.replace(getClaimScreenHref(claimId, "report", report.id)));
   }
 
   function startGeneration({ signerName }: Signer) {

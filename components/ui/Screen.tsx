@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { goBack } from "@/hooks/navigation";
+import { goBack, useIsScreenSettled } from "@/hooks/navigation";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -51,10 +51,14 @@ export function Screen({
 /** The screen's last child: pinned above the home bar, or above the keyboard while that is open. */
 export function ScreenFooter({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
+  // Footers share one position, so a double tap on "Confirm" could also hit "Generate PDF".
+  const pointerEvents = useIsScreenSettled() ? "auto" : "none";
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
-        <View className="gap-2 p-3">{children}</View>
+        <View className="gap-2 p-3" style={{ pointerEvents }}>
+          {children}
+        </View>
       </View>
     </KeyboardStickyView>
   );

@@ -19,7 +19,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         onChangeText={onChangeText}
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 rounded-control px-2 font-regular text-[16px] text-ink placeholder:text-muted"
+        className="min-h-11 min-w-0 flex-1 rounded-control px-2 font-regular text-[16px] text-ink placeholder:text-secondary"
       />
       {value !== "" && (
         <Touchable

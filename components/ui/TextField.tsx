@@ -6,7 +6,7 @@ import { Field, getFieldFrameClassName, type FieldProps } from "./Field";
 // `maxLength` is excluded because it silently cuts pasted text.
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "maxLength"> {
   ref?: Ref<TextInput>;
-  /** A control inside the frame, after the text. */
+  /** A control inside the frame, at the top right. */
   accessory?: ReactNode;
 }
 
@@ -19,14 +19,15 @@ export function TextField({ label, error, hint, accessory, className, ...props }
           accessibilityHint={error}
           textAlignVertical={props.multiline ? "top" : "center"}
           className={clsx(
-            "min-w-0 flex-1 rounded-control p-3 font-regular text-ink placeholder:text-muted",
+            "min-w-0 flex-1 rounded-control p-3 font-regular text-ink placeholder:text-secondary",
             // A line height misaligns a single-line input on iOS.
             props.multiline ? "max-h-56 min-h-24 text-input" : "text-[16px]",
+            accessory && "pr-12",
             className,
           )}
           {...props}
         />
-        {accessory}
+        {accessory && <View className="absolute right-0.5 top-0.5">{accessory}</View>}
       </View>
     </Field>
   );

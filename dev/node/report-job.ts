@@ -1,9 +1,10 @@
 import fs from "node:fs/promises";
 import path from "node:path";
+import sharp from "sharp";
 import { z } from "zod";
 import type { FilePath } from "@/lib/device/files";
 import type { PickedFile } from "@/lib/device/pickers";
-import { explainFailure } from "@/lib/errors";
+import { explainFailure, UserError } from "@/lib/errors";
 import { resolveFileUri } from "@/lib/files/paths";
 import { DEFAULT_SELECTION } from "@/lib/report/content";
 import { generateReport, type ReportRequest } from "@/lib/report/generate-report";
@@ -28,6 +29,16 @@ async function pickLocalFile(filePath: string): Promise<PickedFile> {
   return { uri: filePath, name, sizeBytes: stats.size };
 }
 
+/** The command's counterpart of the Signature Pad's check for an empty pad. */
+async function requireVisibleSignature({ uri, name }: PickedFile): Promise<void> {
+  const { channels } = await explainFailure(`${name}: The signature cannot be read.`, () =>
+    sharp(uri).stats(),
+  );
+  if (channels.every(({ min, max }) => min === max)) {
+    throw new UserError(`${name}: The signature is empty. Please sign first.`);
+  }
+}
+
 /** Imports `input`, whose files are relative to `baseDirectory`, and returns a default request. */
 export async function createReportRequest(
   services: NodeServices,
@@ -36,6 +47,7 @@ export async function createReportRequest(
 ): Promise<ReportRequest> {
   const loadFile = (file: string) => pickLocalFile(path.resolve(baseDirectory, file));
   const signatureFile = await loadFile(input.signature);
+  await requireVisibleSignature(signatureFile);
   await services.files.createDirectory("cache");
   await services.files.copyPickedFile(signatureFile.uri, SIGNATURE_PATH);
   return {

@@ -5,7 +5,7 @@ import { withTemporaryDirectory } from "@/lib/files/temporary";
 import { getItemProgress, type TaskOptions } from "@/lib/progress";
 import type { Services } from "@/lib/services";
 import { createTimestamp } from "@/lib/time/timestamps";
-import type { AttachmentKind, StoredMimeType } from "@/shared/attachment";
+import type { AttachmentKind } from "@/shared/attachment";
 import { MAX_IMPORT_BYTES } from "@/shared/limits";
 import {
   appendAttachments,
@@ -36,9 +36,10 @@ export interface ImportResult {
 
 const UNREADABLE_MESSAGE = "The file is damaged, or this device cannot read its format.";
 
-function getInitialKind(source: ImportSource, mimeType: StoredMimeType): AttachmentKind {
-  if (mimeType === "application/pdf") return "pdf_document";
-  return source === "documents" ? "other_document" : "photo";
+/** From the file picker, an image without a camera time is most likely a scan or a screenshot. */
+function getInitialKind(source: ImportSource, file: StagedAttachmentFile): AttachmentKind {
+  if (file.mimeType === "application/pdf") return "pdf_document";
+  return source === "documents" && file.captureTime === null ? "other_document" : "photo";
 }
 
 function createAttachment(
@@ -50,7 +51,7 @@ function createAttachment(
   return {
     id,
     ...fileFields,
-    kind: getInitialKind(source, file.mimeType),
+    kind: getInitialKind(source, file),
     caption: "",
     capturedAt: captureTime ?? createTimestamp(),
     hasCameraTime: captureTime !== null || source === "camera",

@@ -197,7 +197,7 @@ claimTest("acceptance 11: two claims and their files return from a backup", asyn
   await app.tapButton("Settings");
   await app.chooseFiles("Restore a backup", createUpload(backup.name, backup.buffer));
   await expect(app.getText("It holds 2 claims")).toBeVisible();
-  await app.tapButton("Replace");
+  await app.tapButton("Restore");
   await app.tapButton("OK");
   await app.tapButton("Back");
 

@@ -30,3 +30,18 @@ test("a truncated archive is refused", async ({ app }) => {
 
   await expect(app.getText("This backup cannot be read")).toBeVisible();
 });
+
+test("replacing removes a claim that is not in the backup", async ({ app }) => {
+  const { name, buffer } = await app.downloadFile("Create backup");
+  await app.tapButton("Back");
+  await app.createClaim({ Title: "Later claim" });
+  await app.tapButton("Back");
+  await app.tapButton("Settings");
+  await app.chooseFiles("Restore a backup", createUpload(name, buffer));
+
+  await app.tapButton("Replace");
+  await app.tapButton("OK");
+  await app.tapButton("Back");
+
+  await expect(app.getButton(/attachments$/)).toHaveText([/Kitchen leak/]);
+});

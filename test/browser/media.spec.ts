@@ -68,7 +68,7 @@ test.describe("with three photos", () => {
     await app.fillFields({ Caption: "First" });
     await app.getField("Caption").press("Enter");
     await page.getByRole("heading", { name: "Photo 2" }).waitFor();
-    await app.fillFields({ Caption: "Second" });
+    await page.keyboard.type("Second");
     await app.tapButton("Next");
     await page.getByRole("heading", { name: "Photo 3" }).waitFor();
     await app.fillFields({ Caption: "Third" });
@@ -96,10 +96,10 @@ test.describe("with three photos", () => {
     await expect(app.getButton(/^(Photo|Document) \d/)).toHaveText(["Document 1"]);
   });
 
-  test("a deleted photo leaves the grid", async ({ app }) => {
+  test("deleting a photo shows the next one", async ({ app }) => {
     await app.tapButton("Delete attachment");
     await app.tapButton("Delete");
 
-    await expect(app.getButton(/^Photo \d/)).toHaveCount(2);
+    await expect(app.getText("1 of 2")).toBeVisible();
   });
 });

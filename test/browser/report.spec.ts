@@ -71,6 +71,14 @@ test("a double tap makes one report", async ({ app }) => {
   await expect(app.getButton(/^Report \d/)).toHaveCount(1);
 });
 
+test("leaving the builder after signing asks first", async ({ app }) => {
+  await app.signReport();
+
+  await app.tapButton("Back");
+
+  await expect(app.getText("Discard changes?")).toBeVisible();
+});
+
 test("cancelling a print that hangs keeps the signature and stores nothing", async ({
   app,
   context,

@@ -80,7 +80,7 @@ test("deleting the background photo warns first, and the sketch keeps it", async
   await expect(app.getText("A sketch is drawn on this photo")).toBeVisible();
   await app.tapButton("Delete");
 
-  await reopenSketch(app);
+  await app.tapButton("Edit sketch");
 
   await expectEditorColors(app);
 });

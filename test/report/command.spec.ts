@@ -5,6 +5,8 @@ import { expect } from "@playwright/test";
 import { readPdf } from "../support/pdf-reader";
 import { createPhotos, test, writeInputFiles } from "./fixtures";
 
+const BLANK_IMAGE = '<svg xmlns="http://www.w3.org/2000/svg" width="60" height="20"/>';
+
 async function runReportCommand(directory, input, options = []) {
   const [inputPath, outputPath] = ["claim.json", "out.pdf"].map((name) =>
     path.join(directory, name),
@@ -42,6 +44,11 @@ for (const [problem, input, message] of [
     "The damage date cannot be in the future.",
   ],
   ["an empty file", { attachments: [{ bytes: "", file: "a.jpg" }] }, "a.jpg: The file is empty."],
+  [
+    "a blank signature",
+    { attachments: [{ bytes: BLANK_IMAGE, file: "s.svg" }], signature: "s.svg" },
+    "The signature is empty.",
+  ],
   ["a missing signature", { signature: "none.png" }, "none.png: The file was not found."],
 ]) {
   test(`the report command refuses ${problem}`, async ({ directory }) => {

@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { BackHandler, Platform } from "react-native";
+import { openClaimScreen } from "@/components/claims/claim-route";
 import { DeviceContext } from "@/context/DeviceContext";
 import { views } from "@/device/views";
 import { updateSettings } from "@/lib/settings/settings";
@@ -126,6 +127,15 @@ test("a sheet opens above its screen", async () => {
   expect(screen.getByText("Last changed")).toBeOnTheScreen();
 });
 
+test("a footer ignores the second half of a double tap that opened its screen", async () => {
+  await openRoute("claims/[claimId]/index");
+  fireEvent.press(screen.getByText("Create Report"));
+
+  await act(async () => fireEvent.press(screen.getByText("Sign")));
+
+  expect(screen.queryByText("Enter the name of the person who signs.")).toBeNull();
+});
+
 test("remounting the app reuses the opened repository", async () => {
   await openRoute("index");
   screen.unmount();
@@ -140,7 +150,7 @@ if (Platform.OS === "android") {
   test("the back key asks before discarding an edit", async () => {
     const addEventListener = jest.spyOn(BackHandler, "addEventListener");
     await openRoute("claims/[claimId]/index");
-    fireEvent.press(screen.getByText("Edit claim"));
+    act(() => openClaimScreen(tables.claims[0].id, "edit"));
     await act(async () => fireEvent.changeText(screen.getByLabelText("Title"), "Edited"));
 
     const [, handleBackKey] = addEventListener.mock.lastCall;

@@ -197,3 +197,14 @@ test.each(["heic", "heix", "mif1"])("a file with the brand %s is detected as HEI
 
   expect(detectImportableMimeType(header)).toBe("image/heif");
 });
+
+test("from the file picker, a camera image is a photo and any other image a document", async () => {
+  const pickedFiles = [createPickedFile("IMG_1.jpg", await createCameraJpeg()), validFile];
+
+  await importFiles(services, { claimId, source: "documents", pickedFiles });
+
+  expect(services.repository.getTables().attachments).toMatchObject([
+    { kind: "photo" },
+    { kind: "other_document" },
+  ]);
+});
