@@ -82,7 +82,8 @@ h2 { flex: 1; font-size: 13pt; line-height: 18pt; }
 .framed img { outline: 0.5pt solid ${line}; outline-offset: -0.75pt; }
 figcaption { ${renderTextStyle(textStyles.caption)} }
 figcaption .user-text { min-height: 0; }
-figure.below figcaption { padding-top: ${CAPTION_GAP}pt; }
+figure.below img { margin: 0 auto; }
+figure.below figcaption { padding-top: ${CAPTION_GAP}pt; text-align: center; }
 figure.below strong { margin-right: 4pt; }
 figure.beside { display: flex; align-items: flex-start; }
 figure.beside figcaption { flex: 1; min-width: 0; padding-left: ${FIGURE_GAP}pt; }
