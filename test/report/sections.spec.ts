@@ -116,6 +116,12 @@ test("the signature block is whole on the last page", async ({ renderReport }) =
   expect(lastPage.images.at(-1)).toMatchObject({ pixelWidth: 600, pixelHeight: 200 });
 });
 
+for (const damageAt of ["2025-01-07T15:47", "2025-01-07 15:47:00-08:00", "2025-01-07T15:47:00Z"]) {
+  test(`the damage time ${damageAt} prints as its own clock read`, async ({ renderReport }) => {
+    expect((await renderReport({ claim: { damageAt } })).text).toContain("7 Jan 2025, 15:47");
+  });
+}
+
 test("the file has a title, an author and a language", async ({ renderReport }) => {
   const { info } = await renderReport({});
 
