@@ -1,6 +1,7 @@
 import { useMutation, type MutateOptions, type UseMutationOptions } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 import { useDevice } from "@/context/DeviceContext";
+import { CancelledError, getUserMessage } from "@/lib/errors";
 import type { Progress, TaskOptions } from "@/lib/progress";
 
 /** A mutation that ignores `mutate` while it runs, so that a double tap acts once. */
@@ -62,5 +63,7 @@ export function useTask<Result, Variables = void>(
     },
   });
 
-  return { ...mutation, progress, cancel: () => controller.current?.abort() };
+  const { error } = mutation;
+  const errorMessage = error && !(error instanceof CancelledError) ? getUserMessage(error) : null;
+  return { ...mutation, progress, errorMessage, cancel: () => controller.current?.abort() };
 }

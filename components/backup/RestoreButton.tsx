@@ -6,13 +6,12 @@ import { useOpenBackup, useRestoreBackup } from "@/hooks/backup";
 import { useTables } from "@/hooks/store";
 import { closeBackup, type OpenedBackup } from "@/lib/backup/open-backup";
 import type { RestoreMode } from "@/lib/backup/restore-backup";
-import { CancelledError, getUserMessage } from "@/lib/errors";
 import { RestoreModeDialog, RestoreSummaryDialog } from "./RestoreDialogs";
 
 export function RestoreButton() {
   const { files } = useDevice();
   const { claims } = useTables();
-  const { data: openedBackup, error, ...openBackup } = useOpenBackup();
+  const { data: openedBackup, errorMessage, ...openBackup } = useOpenBackup();
   const restoreBackup = useRestoreBackup();
 
   function startRestore(backup: OpenedBackup, mode: RestoreMode) {
@@ -38,10 +37,10 @@ export function RestoreButton() {
         progress={openBackup.progress}
         onCancel={openBackup.cancel}
       />
-      {error && !(error instanceof CancelledError) && (
+      {errorMessage !== null && (
         <MessageDialog
           title="Nothing was restored"
-          message={getUserMessage(error)}
+          message={errorMessage}
           onClose={openBackup.reset}
         />
       )}

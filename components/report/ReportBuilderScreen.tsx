@@ -23,7 +23,6 @@ import { useSignature } from "@/context/SignatureContext";
 import { useDiscardGuard } from "@/hooks/navigation";
 import { useGenerateReport, usePreparedImages } from "@/hooks/report";
 import { useSettings, useUpdateSettings } from "@/hooks/settings";
-import { CancelledError, getUserMessage } from "@/lib/errors";
 import { DEFAULT_SELECTION } from "@/lib/report/content";
 import { getDefaultPaper } from "@/lib/report/layout/paper";
 import { planReport } from "@/lib/report/layout/plan";
@@ -55,7 +54,7 @@ export function ReportBuilderScreen({ claimFile }: ClaimFileProps) {
     [claimFile, selection, paper],
   );
   const { imageCache, estimatedBytes } = usePreparedImages(plan);
-  const { mutate: generateReport, progress, cancel, error } = useGenerateReport();
+  const { mutate: generateReport, progress, cancel, errorMessage } = useGenerateReport();
   const exitAfterSave = useDiscardGuard(signaturePath !== null || selection !== DEFAULT_SELECTION);
 
   // A signature is used for one report only.
@@ -106,9 +105,7 @@ export function ReportBuilderScreen({ claimFile }: ClaimFileProps) {
         <ContentSelector claimFile={claimFile} selection={selection} onChange={setSelection} />
       </ScrollContent>
       <ScreenFooter>
-        {error && !(error instanceof CancelledError) && (
-          <Notice severity="error" message={getUserMessage(error)} />
-        )}
+        {errorMessage !== null && <Notice severity="error" message={errorMessage} />}
         <Text variant="meta" color="secondary" className="text-center">
           {formatCount(plan.figures.length, "image")} · Estimated size{" "}
           {formatFileSize(estimatedBytes)}

@@ -68,10 +68,7 @@ for (const [problem, damageFile] of [
   ["missing", (files, path) => files.deleteEntry(path)],
   ["unreadable", (files, path) => files.writeBytes(path, Buffer.from("not an image"))],
 ]) {
-  test(`a ${problem} picture fails the report and is named`, async ({
-    services,
-    createRequest,
-  }) => {
+  test(`a ${problem} image fails the report and is named`, async ({ services, createRequest }) => {
     const request = await createRequest(await createFullInput());
     const cabinet = services.repository
       .getTables()

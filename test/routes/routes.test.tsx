@@ -136,6 +136,18 @@ test("a footer ignores the second half of a double tap that opened its screen", 
   expect(screen.queryByText("Enter the name of the person who signs.")).toBeNull();
 });
 
+test("an error while rendering shows the failure screen", async () => {
+  consoleError.mockImplementation(() => {});
+  await openRoute("claims/[claimId]/index");
+  jest.spyOn(device.files, "getDisplayUri").mockImplementation(() => {
+    throw new Error("render failure");
+  });
+
+  fireEvent.press(screen.getByText("Media"));
+
+  expect(await screen.findByText("Something went wrong", {}, FIND_OPTIONS)).toBeOnTheScreen();
+});
+
 test("remounting the app reuses the opened repository", async () => {
   await openRoute("index");
   screen.unmount();

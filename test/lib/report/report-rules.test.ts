@@ -5,6 +5,9 @@ import { deleteAttachment, updateAttachment } from "@/lib/media/attachment-comma
 import { deleteNote } from "@/lib/notes/note-commands";
 import { deleteParty } from "@/lib/parties/party-commands";
 import { computeContentDigest } from "@/lib/report/content-digest";
+import { DEFAULT_SELECTION } from "@/lib/report/content";
+import { estimateReportBytes } from "@/lib/report/images/size-model";
+import { planReport } from "@/lib/report/layout/plan";
 import { getDefaultPaper } from "@/lib/report/layout/paper";
 import { PRINT_TIMEOUT_MS, printHtml } from "@/lib/report/pdf/print";
 import { addFullClaim, addReport } from "../../support/builders";
@@ -52,6 +55,16 @@ describe("a claim with a report", () => {
     await addReport(services, claimFile.claim.id);
 
     expect(await isReportOutdated()).toBe(false);
+  });
+
+  test("300 photos are estimated too large to mail at two a page, but not at four", () => {
+    const photo = { ...claimFile.attachments[0], width: 2560, height: 1920, sizeBytes: 850_000 };
+    const content = { ...claimFile, attachments: Array(300).fill(photo) };
+    const estimateBytes = (photosPerPage) =>
+      estimateReportBytes(planReport(content, { ...DEFAULT_SELECTION, photosPerPage }, "a4"));
+
+    expect(estimateBytes(2)).toBeGreaterThan(14_000_000);
+    expect(estimateBytes(4)).toBeLessThan(14_000_000);
   });
 
   test("a deleted attachment is absent from the next report", async () => {
