@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useServices } from "@/context/ServicesContext";
 import type { ClaimFile } from "@/lib/claims/claim-file";
 import { computeContentDigest } from "@/lib/report/content-digest";
@@ -37,7 +37,8 @@ export function usePreparedImages(plan: ReportPlan) {
 
   useEffect(() => () => void imageCache.deleteImages(), [imageCache]);
 
-  const estimatedBytes = measured?.plan === plan ? measured.byteCount : estimateReportBytes(plan);
+  const modelledBytes = useMemo(() => estimateReportBytes(plan), [plan]);
+  const estimatedBytes = measured?.plan === plan ? measured.byteCount : modelledBytes;
   return { imageCache, estimatedBytes };
 }
 
