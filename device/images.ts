@@ -1,15 +1,8 @@
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
 import type { ImageProcessor, ResizeRequest, Size } from "@/lib/device/images";
+import { getLongSide, getPixelSize } from "@/lib/media/image-size";
 import { resolveUri } from "./paths";
-
-/** Given one side only, iOS derives a fractional other side and Android may truncate it to 0. */
-function scaleSize({ width, height }: Size, scale: number): Size {
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
-}
 
 async function saveImage(image: ImageRef, request: ResizeRequest): Promise<Size> {
   const { uri, width, height } = await image.saveAsync({
@@ -34,9 +27,10 @@ export const images: ImageProcessor = {
     try {
       // The context keeps the decoded, upright bitmap, so a second render does not decode again.
       sourceImage = await context.renderAsync();
-      const scale = request.maxLongSide / Math.max(sourceImage.width, sourceImage.height);
-      if (scale < 1) {
-        resizedImage = await context.resize(scaleSize(sourceImage, scale)).renderAsync();
+      if (getLongSide(sourceImage) > request.maxLongSide) {
+        // Given one side only, iOS derives a fractional other side and Android may truncate it to 0.
+        const targetSize = getPixelSize(sourceImage, request.maxLongSide);
+        resizedImage = await context.resize(targetSize).renderAsync();
       }
       return await saveImage(resizedImage ?? sourceImage, request);
     } finally {

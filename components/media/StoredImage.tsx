@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { useDevice } from "@/context/DeviceContext";
 import type { FilePath } from "@/lib/device/files";
 
-interface StoredImageProps extends Pick<ImageProps, "contentFit" | "onLoadEnd" | "onError"> {
+interface StoredImageProps extends Pick<ImageProps, "contentFit" | "onLoadEnd"> {
   path: FilePath;
   label: string;
 }

@@ -1,4 +1,3 @@
-import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -8,10 +7,7 @@ interface CheckboxProps {
   label: string;
   description?: string;
   isChecked: boolean;
-  disabled?: boolean;
   onPress(): void;
-  /** Shown between the box and the label, such as a thumbnail. */
-  children?: ReactNode;
 }
 
 export function CheckboxIcon({ isChecked }: { isChecked: boolean }) {
@@ -24,17 +20,16 @@ export function CheckboxIcon({ isChecked }: { isChecked: boolean }) {
   );
 }
 
-export function Checkbox({ label, description, isChecked, children, ...props }: CheckboxProps) {
+export function Checkbox({ label, description, isChecked, onPress }: CheckboxProps) {
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChecked}
       haptic="selection"
       className="flex-row items-center gap-3 px-4 py-2.5"
-      {...props}
+      onPress={onPress}
     >
       <CheckboxIcon isChecked={isChecked} />
-      {children}
       <View className="flex-1">
         <Text variant="strong" numberOfLines={2}>
           {label}

@@ -1,4 +1,5 @@
 import type { Size } from "@/lib/device/images";
+import { filterRows } from "@/lib/store/rows";
 import type { Point, Stroke } from "@/shared/sketch";
 import {
   getBoundingBox,
@@ -44,6 +45,5 @@ export function eraseStrokes(
   canvasSize: Size,
 ): Stroke[] {
   const eraserPoints = fillGaps(gesturePoints);
-  const remaining = strokes.filter((stroke) => !isTouched(stroke, eraserPoints, canvasSize));
-  return remaining.length === strokes.length ? strokes : remaining;
+  return filterRows(strokes, (stroke) => !isTouched(stroke, eraserPoints, canvasSize));
 }

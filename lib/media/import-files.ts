@@ -16,7 +16,8 @@ import {
 import { stagePickedFile, type StagedAttachmentFile } from "./stage-file";
 
 export type ImportServices = Services<"repository" | "files" | "images" | "crypto">;
-export type ImportSource = "camera" | "gallery" | "documents";
+export const IMPORT_SOURCES = ["camera", "gallery", "documents"] as const;
+export type ImportSource = (typeof IMPORT_SOURCES)[number];
 
 interface ImportRequest {
   claimId: string;

@@ -10,6 +10,7 @@ import type { Services } from "@/lib/services";
 import { idSchema } from "@/shared/fields";
 import { ATTACHMENT_LIMIT_MESSAGE, getRemainingCapacity } from "./attachment-rows";
 import {
+  IMPORT_SOURCES,
   importFiles,
   type ImportResult,
   type ImportServices,
@@ -23,7 +24,7 @@ const PENDING_PICK_PATH: FilePath = "data/pending-pick.json";
 
 const pickRequestSchema = z.object({
   claimId: idSchema,
-  source: z.enum(["camera", "gallery", "documents"]),
+  source: z.enum(IMPORT_SOURCES),
 });
 
 type PickRequest = z.infer<typeof pickRequestSchema>;

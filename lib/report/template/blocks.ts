@@ -40,7 +40,7 @@ export function renderHeading(title: string, resolveImage: ImageResolver): Html 
 }
 
 /** Renders a two-column table. `heading` joins the first row, so it never ends a page. */
-export function renderRows(heading: Html | null, rows: Row[]): Html[] {
+export function renderRows(heading: Html, rows: Row[]): Html[] {
   return rows.flatMap(({ label, body, isBreakable }, index) => {
     const start = html`<div class="keep-with-next">
       ${index === 0 ? heading : null}
